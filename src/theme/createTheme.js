@@ -1,0 +1,12 @@
+import { ACCENTS, COLORS } from "./tokens";
+
+/** Returns the colors for drawing code, for `colorScheme` ("light" or "dark") and a tool `group`. */
+export function createTheme(colorScheme, group) {
+  const isDark = colorScheme === "dark";
+  const { fill, line, glow, textOnLight } = ACCENTS[group];
+  return {
+    isDark,
+    colors: isDark ? COLORS.dark : COLORS.light,
+    accent: { fill, line, glow, text: isDark ? glow : textOnLight, tint: `${line}${isDark ? "2E" : "1C"}` },
+  };
+}
