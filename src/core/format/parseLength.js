@@ -1,0 +1,81 @@
+import { METERS_PER_FOOT, METERS_PER_INCH } from "./unitFactors.js";
+
+const MAX_TEXT_LENGTH = 60;
+
+const INCH = { sizeM: METERS_PER_INCH, isImperial: true, pattern: /^("|in|ins|inch|inches)$/ };
+const FOOT = { sizeM: METERS_PER_FOOT, isImperial: true, pattern: /^('|ft|foot|feet)$/, subunit: INCH };
+const YARD = { sizeM: 3 * METERS_PER_FOOT, isImperial: true, pattern: /^(yds?|yards?)$/ };
+const MILLIMETER = { sizeM: 0.001, isImperial: false, pattern: /^(mm|millimet(er|re)s?)$/ };
+const CENTIMETER = { sizeM: 0.01, isImperial: false, pattern: /^(cm|centimet(er|re)s?)$/ };
+const METER = { sizeM: 1, isImperial: false, pattern: /^(m|met(er|re)s?)$/, subunit: CENTIMETER };
+const UNITS = [INCH, FOOT, YARD, MILLIMETER, CENTIMETER, METER];
+
+// One number (mixed, fraction or decimal), its optional unit, and the separator before the next term.
+const TERM_PATTERN = /^((?:\d+[ -]+)?\d+\/\d+|\d*[.,]\d+|\d+\.?) ?(['"]|[a-z]+)?(?:\.(?!\d))?(?:[ ,-]+|$|(?=[\d.]))/;
+
+/**
+ * Returns the length in meters that `text` describes, or null if it is unreadable or negative.
+ * A number without a unit is meters when `unitSystem` is "metric" and feet when it is "imperial".
+ */
+export function parseLength(text, unitSystem) {
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  const terms = splitTerms(normalizeText(text));
+  if (terms.length === 0) return null;
+
+  const defaultUnit = unitSystem === "imperial" ? FOOT : METER;
+  let previousUnit = null;
+  let lengthM = 0;
+  for (const [index, { numberText, unitText }] of terms.entries()) {
+    if (!unitText && index < terms.length - 1) return null;
+    const impliedUnit = previousUnit ? previousUnit.subunit : defaultUnit;
+    const unit = unitText ? UNITS.find(({ pattern }) => pattern.test(unitText)) : impliedUnit;
+    if (!unit || (previousUnit && !canFollowUnit(unit, previousUnit))) return null;
+    lengthM += parseMixedNumber(numberText) * unit.sizeM;
+    previousUnit = unit;
+  }
+  return Number.isFinite(lengthM) ? lengthM : null;
+}
+
+function normalizeText(text) {
+  return (
+    text
+      .replace(/[′’‘´`]/g, "'")
+      .replace(/[″“”]|''/g, '"')
+      // NFKC expands "¼" to "1⁄4", so a space must separate it from a preceding whole number.
+      .replace(/[¼-¾⅐-⅞]/g, " $&")
+      .normalize("NFKC")
+      .replace(/\s+/g, " ")
+      .replace(/ ?[⁄/] ?/g, "/")
+      .replace(/[–—−]/g, "-")
+      .toLowerCase()
+      .trim()
+      // Three digits after a separator are thousands in a millimeter figure: "2,440 mm" is 2440 mm.
+      .replace(/^([1-9]\d{0,2})[ ,.](\d{3})(?= ?(mm|millimet))/, "$1$2")
+  );
+}
+
+/** Returns the terms of `text`, or an empty array if any part of it is not a term. */
+function splitTerms(text) {
+  const terms = [];
+  let remainingText = text;
+  while (remainingText) {
+    const match = TERM_PATTERN.exec(remainingText);
+    if (!match) return [];
+    terms.push({ numberText: match[1], unitText: match[2] });
+    remainingText = remainingText.slice(match[0].length);
+  }
+  return terms;
+}
+
+function canFollowUnit(unit, previousUnit) {
+  return unit.isImperial === previousUnit.isImperial && unit.sizeM < previousUnit.sizeM;
+}
+
+function parseMixedNumber(numberText) {
+  if (!numberText.includes("/")) return Number(numberText.replace(",", "."));
+  const [denominator, numerator, wholePart = 0] = numberText
+    .split(/[ /-]+/)
+    .map(Number)
+    .reverse();
+  return wholePart + numerator / denominator;
+}
