@@ -1,0 +1,49 @@
+import { useCallback, useState } from "react";
+import { createDefaultName } from "../core/records/describeRecord";
+import { useHaptics } from "../hooks/useHaptics";
+import { SaveRecordContext } from "../hooks/useSaveRecord";
+import { useSettings } from "../hooks/useSettings";
+import { useRecords } from "../hooks/useStores";
+import { useToast } from "../hooks/useToast";
+import { SaveSheet } from "./SaveSheet";
+
+/** Provides useSaveRecord for the tool `toolId`. Typed text is kept when the sheet closes without saving. */
+export function SaveRecordProvider({ toolId, children }) {
+  const [request, setRequest] = useState(null);
+  const [typedFields, setTypedFields] = useState({});
+  const saveRecord = useRecords((state) => state.saveRecord);
+  const unitSystem = useSettings((settings) => settings.unitSystem);
+  const playHaptic = useHaptics();
+  const showToast = useToast();
+
+  const openSaveSheet = useCallback(
+    (draft) => setRequest({ draft: { ...draft, toolId }, defaultName: createDefaultName(toolId, Date.now()) }),
+    [toolId],
+  );
+
+  async function handleSave(fields) {
+    const { createSnapshot, onSaved, ...result } = request.draft;
+    const snapshotUri = await createSnapshot?.();
+    const record = await saveRecord({ ...result, projectId: null, ...fields, unitSystem, snapshotUri });
+    setRequest(null);
+    setTypedFields({});
+    playHaptic("success");
+    showToast({ message: "Saved to History", tone: "success" });
+    onSaved?.(record);
+  }
+
+  return (
+    <SaveRecordContext value={openSaveSheet}>
+      {children}
+      {request && (
+        <SaveSheet
+          draft={request.draft}
+          initialFields={{ name: request.defaultName, note: "", ...typedFields }}
+          onEdit={(changes) => setTypedFields((fields) => ({ ...fields, ...changes }))}
+          onSave={handleSave}
+          onClose={() => setRequest(null)}
+        />
+      )}
+    </SaveRecordContext>
+  );
+}

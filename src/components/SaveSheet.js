@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { formatHeadlineParts } from "../core/records/describeRecord";
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, parseName } from "../core/records/fieldSchemas";
+import { getToolTitle } from "../core/records/toolIds";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useFormatOptions } from "../hooks/useSettings";
+import { useWriteErrorToast } from "../hooks/useToast";
+import { Button } from "./Button";
+import { Readout } from "./Readout";
+import { RecordIcon } from "./RecordIcon";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+import { TextField } from "./TextField";
+
+export function SaveSheet({ draft, onClose, ...formProps }) {
+  const formatOptions = useFormatOptions();
+  const header = (
+    <>
+      <RecordIcon record={draft} size={52} />
+      <View className="flex-1">
+        <Readout {...formatHeadlineParts(draft, formatOptions)} size={28} />
+        <Text variant="caption" weight="medium" tone="secondary">
+          {getToolTitle(draft.toolId)}
+        </Text>
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet header={header} onClose={onClose}>
+      <SaveForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function SaveForm({ initialFields, onEdit, onSave }) {
+  const [fields, setFields] = useState(initialFields);
+  const [nameError, setNameError] = useState();
+  const showWriteError = useWriteErrorToast();
+
+  function handleEdit(changes) {
+    setFields((currentFields) => ({ ...currentFields, ...changes }));
+    setNameError(undefined);
+    onEdit(changes);
+  }
+
+  async function submitForm() {
+    const { error } = parseName(fields.name);
+    setNameError(error);
+    if (!error) await onSave(fields);
+  }
+
+  const [handleSubmit, isSaving] = useAsyncAction(submitForm, () => showWriteError("Couldn't save"));
+
+  return (
+    <>
+      <TextField
+        label="Name"
+        value={fields.name}
+        error={nameError}
+        maxLength={MAX_NAME_LENGTH}
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={(name) => handleEdit({ name })}
+      />
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        multiline
+        value={fields.note}
+        maxLength={MAX_NOTE_LENGTH}
+        onChangeText={(note) => handleEdit({ note })}
+      />
+      <Button label="Save" aria-label="Save to History" isBusy={isSaving} onPress={handleSubmit} />
+    </>
+  );
+}
