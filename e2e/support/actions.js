@@ -1,0 +1,33 @@
+export function findButton(page, name, role = "button") {
+  return page.getByRole(role, { name, exact: true });
+}
+
+export function pressButton(page, name, role = "button") {
+  return findButton(page, name, role).click();
+}
+
+/** Presses a segment or a chip. */
+export function selectOption(page, name) {
+  return pressButton(page, name, "radio");
+}
+
+export function enterText(page, label, text) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+export function waitForText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Opens a tool whose permission has not been granted yet, and allows it. */
+export async function openToolWithPermission(page, title) {
+  await pressButton(page, title);
+  await pressButton(page, "Allow");
+}
+
+/** Submits the open Save sheet under `name`. */
+export async function submitSaveSheet(page, name) {
+  await enterText(page, "Name", name);
+  await pressButton(page, "Save to History");
+  await findButton(page, "Save to History").waitFor({ state: "detached" });
+}

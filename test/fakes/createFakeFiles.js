@@ -1,0 +1,17 @@
+/** The `files` service in memory. `contents` maps each path to its bytes; a copied file holds its source URI. */
+export function createFakeFiles() {
+  const contents = new Map();
+  return {
+    contents,
+    getUri: (path) => `file:///documents/${path}`,
+    hasFile: (path) => contents.has(path),
+    isDiskFull: () => false,
+    async copyFile(sourceUri, path) {
+      contents.set(path, new TextEncoder().encode(sourceUri));
+    },
+    async removeFile(path) {
+      contents.delete(path);
+    },
+    listFiles: async (directoryPath) => [...contents.keys()].filter((path) => path.startsWith(`${directoryPath}/`)),
+  };
+}
