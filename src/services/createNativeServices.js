@@ -1,4 +1,6 @@
 import { randomUUID } from "expo-crypto";
+import { createArSession } from "./ar/createArSession";
+import { createCameraLock } from "./cameraLock";
 import { clipboard } from "./clipboard";
 import { device } from "./device";
 import { files } from "./files";
@@ -12,7 +14,9 @@ import { viewCapture } from "./viewCapture";
 
 /** Returns the iOS and Android adapters. */
 export function createNativeServices() {
+  const cameraLock = createCameraLock();
   return {
+    arSession: createArSession({ cameraLock, device }),
     clipboard,
     createId: randomUUID,
     device,

@@ -6,6 +6,12 @@ function getDocumentFile(path) {
   return new File(Paths.document, path);
 }
 
+function prepareDestination(path) {
+  const file = getDocumentFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
 /** Every `path` is relative to the document directory, whose absolute path changes when iOS updates the app. */
 export const files = {
   getUri: (path) => getDocumentFile(path).uri,
@@ -15,10 +21,18 @@ export const files = {
   /** Neither platform has a disk-full error code, so a failed write is explained from the free space. */
   isDiskFull: () => Paths.availableDiskSpace < LOW_DISK_SPACE_BYTES,
 
-  async copyFile(sourceUri, path) {
-    const destination = getDocumentFile(path);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(sourceUri).copy(destination, { overwrite: true });
+  readBytes: async (path) => getDocumentFile(path).bytes(),
+
+  readBase64: async (path) => getDocumentFile(path).base64(),
+
+  copyFile: async (sourceUri, path) => new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+
+  /** A direct write is not atomic, so an existing file is replaced only by a complete one. */
+  async writeBytes(path, bytes) {
+    const temporaryFile = prepareDestination(`${path}.tmp`);
+    temporaryFile.create({ overwrite: true });
+    temporaryFile.write(bytes);
+    await temporaryFile.move(getDocumentFile(path), { overwrite: true });
   },
 
   async removeFile(path) {
