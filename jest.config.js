@@ -6,7 +6,6 @@ const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@shopify",
-  "@gorhom",
   "pitchy",
   "jsts",
   "d3-",
@@ -35,7 +34,7 @@ function createPlatformProject(platform, roots) {
 }
 
 module.exports = {
-  testTimeout: 120000,
+  testTimeout: 60000,
   projects: [
     {
       displayName: "core",

@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { clipboard } from "../src/services/clipboard";
 import { storage } from "../src/services/storage";
+import { createSimulatedArSession } from "./ar/createSimulatedArSession";
 import { createBrowserFiles } from "./browser/createBrowserFiles";
 import { browserSharing } from "./browser/browserSharing";
 import { browserViewCapture } from "./browser/browserViewCapture";
@@ -16,6 +17,7 @@ export async function createDevServices(scenario) {
   const isDiskFull = scenario.storage === "full";
 
   return {
+    arSession: createSimulatedArSession(scenario),
     clipboard,
     createId: randomUUID,
     device: {

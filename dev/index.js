@@ -1,5 +1,3 @@
-// NativeWind reads its dark mode flag from the stylesheet when it is imported, so the stylesheet comes first.
-import "../global.css";
 import "@expo/metro-runtime";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";

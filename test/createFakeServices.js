@@ -1,3 +1,4 @@
+import { createFakeArSession } from "./fakes/createFakeArSession";
 import { createFakeFiles } from "./fakes/createFakeFiles";
 import { createFakePermissions } from "./fakes/createFakePermissions";
 import { createFakeStorage } from "./fakes/createFakeStorage";
@@ -11,6 +12,7 @@ export function createFakeServices({
 } = {}) {
   let idCount = 0;
   return {
+    arSession: createFakeArSession({ hasDepthScanner }),
     clipboard: { copyText: jest.fn(async () => true) },
     createId: () => `id-${++idCount}`,
     device: { hasCamera: async () => true, hasDepthScanner: async () => hasDepthScanner },

@@ -43,8 +43,15 @@ export async function setAppState(appState) {
   await advanceTime(SETTLE_DURATION_MS);
 }
 
+/** Does not await the handler's own promise, which may need the fake clock to advance. */
+export async function dispatchEvent(element, eventName, ...eventArguments) {
+  await act(async () => {
+    fireEvent(element, eventName, ...eventArguments);
+  });
+}
+
 export async function pressButton(name, role = "button") {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await dispatchEvent(screen.getByRole(role, { name }), "press");
   await advanceTime(SETTLE_DURATION_MS);
 }
 
@@ -54,11 +61,11 @@ export function selectOption(name) {
 }
 
 export async function enterText(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  await dispatchEvent(screen.getByLabelText(label), "changeText", text);
 }
 
 export async function performAccessibilityAction(element, actionName) {
-  await act(async () => fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } }));
+  await dispatchEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
   await advanceTime(SETTLE_DURATION_MS);
 }
 

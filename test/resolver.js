@@ -1,6 +1,6 @@
 const resolveWorklets = require("react-native-worklets/jest/resolver");
 
-const SOURCE_PACKAGE_PATTERN = /^(react-native-gesture-handler|react-native-sortables|@gorhom\/bottom-sheet)/;
+const SOURCE_PACKAGE_PATTERN = /^(react-native-gesture-handler|react-native-sortables)/;
 
 // Resolves these packages through their "react-native" field, as Metro does. Worklets in their
 // CommonJS builds are either not detected or capture the entire react-native module and throw.

@@ -47,17 +47,18 @@ function CaptureTarget({ job: { width, photo, content, resolve, reject } }) {
   return (
     <View ref={viewRef} collapsable={false} className="absolute left-0 top-0 bg-background" style={{ width }}>
       {photo && (
-        <View className="overflow-hidden" style={{ height: photo.height }}>
-          <Image
-            testID="rendered-photo"
-            source={{ uri: photo.uri }}
-            resizeMode={photo.resizeMode ?? "cover"}
-            fadeDuration={0}
-            style={StyleSheet.absoluteFill}
-            onLoad={() => setIsLoaded(true)}
-            onError={() => reject(new Error(`photo.uri could not be decoded: ${photo.uri}`))}
-          />
-          {photo.overlay}
+        <View className="overflow-hidden" style={{ height: photo.crop?.height ?? photo.height }}>
+          <View style={{ height: photo.height, marginTop: -(photo.crop?.top ?? 0) }}>
+            <Image
+              testID="rendered-photo"
+              source={{ uri: photo.uri }}
+              fadeDuration={0}
+              style={StyleSheet.absoluteFill}
+              onLoad={() => setIsLoaded(true)}
+              onError={() => reject(new Error(`photo.uri could not be decoded: ${photo.uri}`))}
+            />
+            {photo.overlay}
+          </View>
         </View>
       )}
       {content}

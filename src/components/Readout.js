@@ -1,7 +1,17 @@
 import { Text } from "./Text";
 
+const CHARACTER_WIDTH_EM = 0.56;
+
+/** Returns the largest size up to `maxSize` at which a Readout of {number, unit} fits in `widthPt`. */
+export function fitReadoutSize({ number, unit = "" }, widthPt, maxSize) {
+  const characterCount = number.length + 0.8 * unit.length;
+  return Math.min(maxSize, Math.floor(widthPt / (characterCount * CHARACTER_WIDTH_EM)));
+}
+
 /** A large number with a smaller, muted unit. `size` is in points. Degree and percent signs keep the number's style. */
 export function Readout({ number, unit = "", size = 40, tone = "primary", unitTone = "secondary", ...props }) {
+  // Android applies a nested line height to the whole line, so the unit repeats the number's.
+  const lineHeight = Math.round(size * 1.2);
   const isInlineUnit = unit === "°" || unit === "%" || unit === "";
   return (
     <Text
@@ -9,9 +19,8 @@ export function Readout({ number, unit = "", size = 40, tone = "primary", unitTo
       weight="bold"
       tone={tone}
       numberOfLines={1}
-      adjustsFontSizeToFit
       allowFontScaling={false}
-      style={{ fontSize: size, lineHeight: Math.round(size * 1.2), letterSpacing: -size * 0.03 }}
+      style={{ fontSize: size, lineHeight, maxHeight: lineHeight + 2, letterSpacing: -size * 0.03 }}
       {...props}
     >
       {isInlineUnit ? number + unit : number}
@@ -20,7 +29,7 @@ export function Readout({ number, unit = "", size = 40, tone = "primary", unitTo
           weight="semibold"
           tone={unitTone}
           allowFontScaling={false}
-          style={{ fontSize: Math.max(12, size * 0.45), lineHeight: Math.round(size * 1.2), letterSpacing: 0 }}
+          style={{ fontSize: Math.max(12, size * 0.45), lineHeight, letterSpacing: 0 }}
         >
           {` ${unit}`}
         </Text>

@@ -1,16 +1,14 @@
 import { clsx } from "clsx";
 import { useWindowDimensions, View } from "react-native";
-import { Readout } from "./Readout";
+import { fitReadoutSize, Readout } from "./Readout";
 import { Text } from "./Text";
 
 const MAX_NUMBER_SIZE_PT = 22;
-const CHARACTER_WIDTH_EM = 0.56;
 
 /** A card of side-by-side statistics. `items` is [{label, number, unit}]. */
 export function StatRow({ items }) {
   const columnWidth = (useWindowDimensions().width - 32) / items.length - 12;
-  const characterCount = Math.max(...items.map(({ number, unit = "" }) => number.length + unit.length * 0.9));
-  const size = Math.min(MAX_NUMBER_SIZE_PT, Math.floor(columnWidth / (characterCount * CHARACTER_WIDTH_EM)));
+  const size = Math.min(...items.map((item) => fitReadoutSize(item, columnWidth, MAX_NUMBER_SIZE_PT)));
 
   return (
     <View className="flex-row rounded-card bg-surface py-3">

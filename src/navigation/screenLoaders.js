@@ -7,4 +7,13 @@ export const SCREEN_LOADERS = {
   Privacy: () => require("../screens/privacy/PrivacyScreen").PrivacyScreen,
 };
 
-export const TOOL_SCREEN_LOADERS = {};
+const loadMeasureScreen = () => require("../screens/measure/MeasureScreen").MeasureScreen;
+
+export const TOOL_SCREEN_LOADERS = {
+  distance: loadMeasureScreen,
+  dimension: loadMeasureScreen,
+  area: loadMeasureScreen,
+  angle: loadMeasureScreen,
+  volume: loadMeasureScreen,
+  circumference: loadMeasureScreen,
+};
