@@ -11,6 +11,15 @@ export function useRecords(selector) {
   return useStore(useStores().records, selector);
 }
 
+export function useProjects(selector) {
+  return useStore(useStores().projects, selector);
+}
+
+/** Returns the project with `projectId`, or null if `projectId` is null or its project was deleted. */
+export function useProject(projectId) {
+  return useProjects(({ projects }) => projects.find(({ id }) => id === projectId) ?? null);
+}
+
 /** Returns {value, status, updateValue} for a tool's own stored value; see createDocumentStore. */
 export function useDocument(definition) {
   return useStore(useStores().getDocumentStore(definition));

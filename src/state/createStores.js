@@ -1,5 +1,6 @@
 import { createDefaultSettings, settingsSchema } from "../core/settings/settingsSchema";
 import { createDocumentStore } from "./createDocumentStore";
+import { createProjectsStore } from "./createProjectsStore";
 import { createRecordsStore } from "./createRecordsStore";
 import { createToastsStore } from "./createToastsStore";
 
@@ -16,6 +17,7 @@ export function createStores(services) {
       defaultValue: createDefaultSettings(locale.getMeasurementSystem()),
     }),
     records: createRecordsStore(services),
+    projects: createProjectsStore(services),
     toasts: createToastsStore(),
 
     /** Returns the store for a tool's own {key, schema, defaultValue} definition, loading it on first use. */
@@ -32,5 +34,6 @@ export function createStores(services) {
 
 export function loadStores(stores) {
   stores.settings.getState().loadValue();
+  stores.projects.getState().loadProjects();
   stores.records.getState().loadRecords();
 }
