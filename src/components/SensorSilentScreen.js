@@ -1,0 +1,21 @@
+import { ToolStateScreen } from "./ToolStateScreen";
+
+const MESSAGES_BY_KIND = {
+  accelerometer: "The motion sensor isn't sending readings. Try again, and restart the phone if it keeps happening.",
+  magnetometer:
+    "The magnetic field sensor isn't sending readings. Move the phone in a figure eight, away from magnets, to wake it.",
+  barometer: "The air pressure sensor isn't sending readings. Try again, and restart the phone if it keeps happening.",
+  light: "The light sensor isn't sending readings. Uncover the top of the screen and try again.",
+};
+
+/** The state for a SensorKind whose stream has gone silent. */
+export function SensorSilentScreen({ kind, onRetry }) {
+  return (
+    <ToolStateScreen
+      icon="pulse-outline"
+      title="No signal from the sensor"
+      message={MESSAGES_BY_KIND[kind]}
+      actions={[{ label: "Retry", onPress: onRetry }]}
+    />
+  );
+}
