@@ -1,0 +1,17 @@
+import { act, screen } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { advanceTime, dispatchEvent } from "./renderApp";
+
+/** Sends `events` to the gesture that has `testId`, and runs the callbacks that it schedules. */
+export async function performGesture(testId, events) {
+  // A gesture takes its latest callbacks in a microtask after a render.
+  await advanceTime(0);
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  await advanceTime(0);
+}
+
+/** Taps the unzoomed ZoomableImage at `point`, which is from 0 to 1 across a photo of `imageSize`. */
+export async function tapImage(point, imageSize) {
+  await dispatchEvent(screen.getByTestId("zoomable-image"), "layout", { nativeEvent: { layout: imageSize } });
+  await performGesture("image-tap", [{ x: point.x * imageSize.width, y: point.y * imageSize.height }]);
+}
