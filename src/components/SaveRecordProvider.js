@@ -2,8 +2,8 @@ import { useCallback, useState } from "react";
 import { createDefaultName } from "../core/records/describeRecord";
 import { useHaptics } from "../hooks/useHaptics";
 import { SaveRecordContext } from "../hooks/useSaveRecord";
-import { useSettings } from "../hooks/useSettings";
-import { useRecords } from "../hooks/useStores";
+import { useSettings, useUpdateSettings } from "../hooks/useSettings";
+import { useProject, useProjects, useRecords } from "../hooks/useStores";
 import { useToast } from "../hooks/useToast";
 import { SaveSheet } from "./SaveSheet";
 
@@ -13,6 +13,10 @@ export function SaveRecordProvider({ toolId, children }) {
   const [typedFields, setTypedFields] = useState({});
   const saveRecord = useRecords((state) => state.saveRecord);
   const unitSystem = useSettings((settings) => settings.unitSystem);
+  const findOrCreateProject = useProjects((state) => state.findOrCreateProject);
+  const lastProjectId = useSettings((settings) => settings.lastProjectId);
+  const lastProject = useProject(lastProjectId);
+  const updateSettings = useUpdateSettings();
   const playHaptic = useHaptics();
   const showToast = useToast();
 
@@ -21,16 +25,20 @@ export function SaveRecordProvider({ toolId, children }) {
     [toolId],
   );
 
-  async function handleSave(fields) {
+  async function handleSave({ newProjectName, ...fields }) {
     const { createSnapshot, onSaved, ...result } = request.draft;
     const snapshotUri = await createSnapshot?.();
-    const record = await saveRecord({ ...result, projectId: null, ...fields, unitSystem, snapshotUri });
+    const projectId = newProjectName === null ? fields.projectId : (await findOrCreateProject(newProjectName)).id;
+    const record = await saveRecord({ ...result, ...fields, projectId, unitSystem, snapshotUri });
     setRequest(null);
     setTypedFields({});
     playHaptic("success");
     showToast({ message: "Saved to History", tone: "success" });
     onSaved?.(record);
+    if (projectId !== lastProjectId) await updateSettings({ lastProjectId: projectId });
   }
+
+  const defaultFields = { note: "", projectId: lastProject?.id ?? null, newProjectName: null };
 
   return (
     <SaveRecordContext value={openSaveSheet}>
@@ -38,7 +46,7 @@ export function SaveRecordProvider({ toolId, children }) {
       {request && (
         <SaveSheet
           draft={request.draft}
-          initialFields={{ name: request.defaultName, note: "", ...typedFields }}
+          initialFields={{ name: request.defaultName, ...defaultFields, ...typedFields }}
           onEdit={(changes) => setTypedFields((fields) => ({ ...fields, ...changes }))}
           onSave={handleSave}
           onClose={() => setRequest(null)}

@@ -7,6 +7,7 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useFormatOptions } from "../hooks/useSettings";
 import { useWriteErrorToast } from "../hooks/useToast";
 import { Button } from "./Button";
+import { ProjectPicker } from "./ProjectPicker";
 import { Readout } from "./Readout";
 import { RecordIcon } from "./RecordIcon";
 import { Sheet } from "./Sheet";
@@ -36,19 +37,20 @@ export function SaveSheet({ draft, onClose, ...formProps }) {
 
 function SaveForm({ initialFields, onEdit, onSave }) {
   const [fields, setFields] = useState(initialFields);
-  const [nameError, setNameError] = useState();
+  const [errors, setErrors] = useState({});
   const showWriteError = useWriteErrorToast();
 
   function handleEdit(changes) {
     setFields((currentFields) => ({ ...currentFields, ...changes }));
-    setNameError(undefined);
+    setErrors({});
     onEdit(changes);
   }
 
   async function submitForm() {
-    const { error } = parseName(fields.name);
-    setNameError(error);
-    if (!error) await onSave(fields);
+    const nameError = parseName(fields.name).error;
+    const projectError = fields.newProjectName === null ? undefined : parseName(fields.newProjectName).error;
+    setErrors({ nameError, projectError });
+    if (!nameError && !projectError) await onSave(fields);
   }
 
   const [handleSubmit, isSaving] = useAsyncAction(submitForm, () => showWriteError("Couldn't save"));
@@ -58,11 +60,17 @@ function SaveForm({ initialFields, onEdit, onSave }) {
       <TextField
         label="Name"
         value={fields.name}
-        error={nameError}
+        error={errors.nameError}
         maxLength={MAX_NAME_LENGTH}
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={(name) => handleEdit({ name })}
+      />
+      <ProjectPicker
+        projectId={fields.projectId}
+        newProjectName={fields.newProjectName}
+        error={errors.projectError}
+        onChange={handleEdit}
       />
       <TextField
         label="Note"

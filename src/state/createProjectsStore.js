@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import { findProjectByName } from "../core/records/findProjectByName";
 import { projectSchema } from "../core/records/recordSchema";
 import { PROJECT_KEY_PREFIX, serializeEntry } from "../core/records/storageFormat";
 import { createSerialQueue } from "../utils/createSerialQueue";
@@ -31,7 +32,9 @@ export function createProjectsStore({ storage, createId }) {
       return project;
     }
 
-    function createProject(name) {
+    function findOrCreateProject(name) {
+      const existingProject = findProjectByName(get().projects, name);
+      if (existingProject) return existingProject;
       const createdAt = Date.now();
       return putProject({ id: createId(), name, createdAt, updatedAt: createdAt });
     }
@@ -52,7 +55,7 @@ export function createProjectsStore({ storage, createId }) {
       loadProjects: () => enqueueTask(loadProjects),
       /** Inserts or replaces a complete project. */
       putProject: (project) => enqueueTask(() => putProject(project)),
-      createProject: (name) => enqueueTask(() => createProject(name)),
+      findOrCreateProject: (name) => enqueueTask(() => findOrCreateProject(name)),
       renameProject: (projectId, name) => enqueueTask(() => renameProject(projectId, name)),
       /** Writes no record: a `projectId` whose project is missing reads as no project. */
       deleteProject: (projectId) => enqueueTask(() => deleteProject(projectId)),
