@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { advanceTime, dispatchEvent } from "./renderApp";
 
@@ -10,8 +11,12 @@ export async function performGesture(testId, events) {
   await advanceTime(0);
 }
 
+export function performTap(testId, position) {
+  return performGesture(testId, [{ ...position, state: State.ACTIVE }]);
+}
+
 /** Taps the unzoomed ZoomableImage at `point`, which is from 0 to 1 across a photo of `imageSize`. */
 export async function tapImage(point, imageSize) {
   await dispatchEvent(screen.getByTestId("zoomable-image"), "layout", { nativeEvent: { layout: imageSize } });
-  await performGesture("image-tap", [{ x: point.x * imageSize.width, y: point.y * imageSize.height }]);
+  await performTap("image-tap", { x: point.x * imageSize.width, y: point.y * imageSize.height });
 }
