@@ -57,7 +57,7 @@ export function buildDxf(records, { unitSystem }) {
   for (const { record, plan, bounds } of arrangeDxfPlans(records.filter(hasDxfOutline))) {
     const textHeightM = Math.min(MAX_TEXT_HEIGHT_M, TEXT_HEIGHT_PER_PLAN_SIZE * Math.max(bounds.width, bounds.height));
     addGeometry(drawing, plan);
-    addLengths(drawing, plan, textHeightM);
+    addLengths(drawing, plan, bounds.center, textHeightM);
     addTitle(drawing, record, bounds, textHeightM);
   }
   return drawing.writer.stringify();
@@ -89,9 +89,9 @@ function addGeometry({ writer, unitsPerMeter }, plan) {
   plan.openings.forEach((opening) => addLine(opening, LAYERS[opening.kind]));
 }
 
-function addLengths(drawing, { walls, outlines }, heightM) {
+function addLengths(drawing, { walls, outlines }, center, heightM) {
   for (const edge of walls.length > 0 ? walls : outlines.flatMap(listOutlineSegments)) {
-    const side = findOuterSide(edge, outlines, SIDE_PROBE_DISTANCE_M) ?? 1;
+    const side = findOuterSide(edge, { outlines, center }, SIDE_PROBE_DISTANCE_M);
     const lengthText = formatValue({ value: computeLength(edge), unit: "m" }, drawing.formatOptions);
     addText(drawing, {
       // CAD programs write feet and inches with ASCII quotes.

@@ -1,3 +1,6 @@
+import { computeSignedArea } from "../geometry/polygon.js";
+import { computeSum } from "../math/statistics.js";
+
 /** @typedef {{x: number, y: number, z: 0}} PlanPoint A 2D point. Its zero z lets geometry/vector.js operate on it. */
 
 export function createPlanPoint(x, y) {
@@ -46,4 +49,8 @@ export function computeBounds(points) {
   const width = Math.max(...xValues) - minX;
   const height = Math.max(...yValues) - minY;
   return { minX, minY, width, height, center: createPlanPoint(minX + width / 2, minY + height / 2) };
+}
+
+export function computeTotalArea(outlines) {
+  return computeSum(outlines.map((outline) => Math.abs(computeSignedArea(outline))));
 }

@@ -1,4 +1,5 @@
 import { isInsidePolygon } from "../geometry/outline.js";
+import { computeDistance } from "../geometry/vector.js";
 import { computeMidpoint, offsetSegment } from "./segment.js";
 
 /** A side of a segment is the sign of the `offsetSegment` distance that moves toward it. */
@@ -12,8 +13,11 @@ export function listInnerSides(segment, outlines, probeDistance) {
   });
 }
 
-/** Returns the side of `segment` that faces away from `outlines`, or null unless exactly one side does. */
-export function findOuterSide(segment, outlines, probeDistance) {
+/** Returns the side of `segment` that faces out of `outlines`, or else the side that faces away from `center`. */
+export function findOuterSide(segment, { outlines, center }, probeDistance) {
   const innerSides = listInnerSides(segment, outlines, probeDistance);
-  return innerSides.length === 1 ? -innerSides[0] : null;
+  if (innerSides.length === 1) return -innerSides[0];
+
+  const computeCenterDistance = (side) => computeDistance(computeMidpoint(offsetSegment(segment, side)), center);
+  return computeCenterDistance(1) >= computeCenterDistance(-1) ? 1 : -1;
 }
