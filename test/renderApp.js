@@ -1,26 +1,11 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import App from "../App";
-import { createEmitter } from "../src/utils/createEmitter";
+import { advanceTime, SETTLE_DURATION_MS } from "./clock";
 import { createFakeServices } from "./createFakeServices";
 
-// Long enough for pending promises, a navigation and a sheet's first frame.
-const SETTLE_DURATION_MS = 50;
+export { advanceTime, setAppState } from "./clock";
+
 const IMAGE_RENDER_DURATION_MS = 200;
-
-const appStateEmitter = createEmitter();
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 8, 10, 31) });
-  AppState.currentState = "active";
-  AppState.addEventListener = (eventName, listener) => ({ remove: appStateEmitter.subscribe(listener) });
-});
-
-afterEach(() => jest.clearAllTimers());
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Renders the real App with fake timers, and resolves to `services` once Home is visible. */
 export async function renderApp(services = createFakeServices()) {
@@ -34,13 +19,6 @@ export async function relaunchApp(services) {
   screen.unmount();
   jest.clearAllTimers();
   await renderApp(services);
-}
-
-/** `appState` is "active" or "background". */
-export async function setAppState(appState) {
-  AppState.currentState = appState;
-  await act(async () => appStateEmitter.emit(appState));
-  await advanceTime(SETTLE_DURATION_MS);
 }
 
 /** Does not await the handler's own promise, which may need the fake clock to advance. */

@@ -10,6 +10,9 @@ import {
 
 /** @typedef {{origin: Point3, normal: Point3, xAxis: Point3, yAxis: Point3}} Plane */
 
+// EigenvalueDecomposition throws on subnormal numbers, so smaller covariances are flushed to zero.
+const MIN_COVARIANCE_M2 = 1e-30;
+
 /** Returns the least-squares plane through `points`. Its normal never points down. */
 export function fitPlane(points) {
   const origin = computeCentroid(points);
@@ -45,5 +48,5 @@ function computeCovariance(points, origin) {
     [xx, xy, xz],
     [xy, yy, yz],
     [xz, yz, zz],
-  ];
+  ].map((row) => row.map((value) => (Math.abs(value) < MIN_COVARIANCE_M2 ? 0 : value)));
 }

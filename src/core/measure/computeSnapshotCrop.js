@@ -2,7 +2,7 @@ import { createCamera, projectSegment } from "../geometry/projection.js";
 import { clampValue } from "../math/numbers.js";
 
 // The top margin leaves room for the legend.
-const TOP_MARGIN_PT = 130;
+const TOP_MARGIN_PT = 150;
 const BOTTOM_MARGIN_PT = 50;
 
 /** Returns the {top, height} of the band of the camera view that contains `scene`. It is at least square. */

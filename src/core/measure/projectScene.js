@@ -7,6 +7,8 @@ export const LABEL_HEIGHT_PT = 26;
 const LABEL_CHARACTER_WIDTH_PT = 7.4;
 const LABEL_PADDING_PT = 9;
 const LABEL_GAP_PT = 12;
+const MAX_UNCROWDED_LABEL_COUNT = 5;
+const MIN_CROWDED_EDGE_LENGTH_PT = 56;
 const MARKER_RADIUS_PT = 7;
 
 export function getLabelWidth(text) {
@@ -53,14 +55,22 @@ function isLabelOverlapping(frame, otherFrames) {
   return false;
 }
 
-/** Returns the top-left position of each label, or null for one that is out of view or would cover another. */
+/** Returns the top-left position of each label, or null for one that is out of view or has no free space. */
 function layOutLabels(labels, segments, viewWidth) {
   "worklet";
+  const isCrowded = labels.length > MAX_UNCROWDED_LABEL_COUNT;
   const visibleFrames = [];
   return labels.map(({ edgeIndex, text }) => {
-    if (!segments[edgeIndex]) return null;
-    const frame = positionLabel(segments[edgeIndex], getLabelWidth(text), viewWidth);
-    if (isLabelOverlapping(frame, visibleFrames)) return null;
+    const segment = segments[edgeIndex];
+    if (!segment) return null;
+    const lengthPt = Math.hypot(segment.end.x - segment.start.x, segment.end.y - segment.start.y);
+    if (isCrowded && lengthPt < MIN_CROWDED_EDGE_LENGTH_PT) return null;
+
+    const frame = positionLabel(segment, getLabelWidth(text), viewWidth);
+    while (isLabelOverlapping(frame, visibleFrames)) {
+      if (isCrowded) return null;
+      frame.y -= LABEL_HEIGHT_PT / 3;
+    }
     visibleFrames.push(frame);
     return frame;
   });

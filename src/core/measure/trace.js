@@ -28,7 +28,8 @@ import { convertToRadians } from "../math/numbers.js";
  */
 
 export const MIN_OUTLINE_POINT_COUNT = 3;
-const MIN_LEVEL_NORMAL_Y = Math.cos(convertToRadians(60));
+/** A surface more than 60° from horizontal counts as vertical. */
+export const MIN_LEVEL_NORMAL_Y = Math.cos(convertToRadians(60));
 
 export function createTrace(mode) {
   return { mode, points: [], outlineLength: null, typedLengths: {}, sessionId: null };

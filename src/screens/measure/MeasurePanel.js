@@ -18,7 +18,7 @@ export function MeasurePanel({ state, dispatch, modes, aimStore, placedValues, o
 
   return (
     <>
-      {modes.length > 1 && (
+      {modes.length > 1 && (trace.points.length === 0 || isComplete) && (
         <SegmentedControl
           label="Mode"
           options={modeOptions}

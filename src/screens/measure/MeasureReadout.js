@@ -15,7 +15,7 @@ const MAX_READOUT_WIDTH_PT = 260;
 /** The value at the current aim. While only lengths are known, it is the one being measured. */
 export function LiveReadout({ aimStore, unit }) {
   const values = useStore(aimStore, ({ measurement }) => measurement.values);
-  const placeholder = { label: "Add points to measure", value: 0, unit };
+  const placeholder = { label: "No result yet", value: 0, unit };
   const headline = values.find(({ color }) => !color) ?? values.at(-1) ?? placeholder;
   return <ValueReadout headline={headline} values={values} tone={headline === placeholder ? "muted" : "primary"} />;
 }

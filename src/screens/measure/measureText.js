@@ -3,12 +3,12 @@ import { MIN_OUTLINE_POINT_COUNT } from "../../core/measure/trace";
 
 /** By the reducer's notice, which includes every outline problem. */
 export const NOTICE_MESSAGES = {
-  noSurface: "No surface there yet. Move slowly and try again",
+  noSurface: "No surface there yet. Move slowly",
   tooClose: "That's too close to the last point",
   tooManyPoints: `${MAX_POINT_COUNT} points is the limit`,
   tooFewPoints: `Add at least ${MIN_OUTLINE_POINT_COUNT} points`,
-  collinear: "The points are in a line. Add one to the side",
-  crossed: "The outline crosses itself. Keep going or undo",
+  collinear: "The points are all in one line",
+  crossed: "The outline can't cross itself",
   vertical: "Vertical surfaces need a depth scanner",
   sessionRestarted: "Tracking restarted. Add the points again",
 };
@@ -17,7 +17,7 @@ export const NOTICE_MESSAGES = {
 export const TRACKING_MESSAGES = {
   initializing: { status: "Move slowly", hint: "Sweep the phone over the surface to start" },
   relocalizing: { status: "Tracking interrupted", hint: "Point the phone where you were measuring" },
-  excessiveMotion: { status: "Move slowly", hint: "The phone is moving too fast to measure" },
+  excessiveMotion: { status: "Move slowly", hint: "You're moving too fast to measure" },
   insufficientFeatures: { status: "Move slowly", hint: "Aim at a surface with more detail or light" },
   insufficientLight: { status: "Too dark", hint: "Turn on a light to keep measuring" },
   timeout: { status: "Camera stopped", hint: "The camera stopped. You can still save" },

@@ -10,7 +10,7 @@ import { Legend } from "./Legend";
 import { MeasureOverlay } from "./MeasureOverlay";
 import { useResultCapture } from "./useResultCapture";
 
-const MAX_LEGEND_ROW_COUNT = 3;
+const MAX_LEGEND_ROW_COUNT = 5;
 
 /** Returns the function that opens the Save sheet for a complete `trace`. */
 export function useSaveMeasurement(trace, poseRef, onSaved) {
@@ -41,7 +41,7 @@ function SnapshotOverlay({ scene, pose, values, legendTop }) {
     <>
       <MeasureOverlay scene={scene} poseValue={poseValue} />
       <View className="absolute left-3" style={{ top: legendTop + 12 }}>
-        <Legend values={values.slice(0, MAX_LEGEND_ROW_COUNT)} />
+        <Legend values={values.length <= MAX_LEGEND_ROW_COUNT ? values : values.filter(({ color }) => !color)} />
       </View>
     </>
   );

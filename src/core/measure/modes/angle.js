@@ -24,6 +24,10 @@ const SURFACE_MARKER_RADIUS_M = 0.12;
 // Surfaces within this angle of parallel meet too far away to draw their corner.
 const MIN_CORNER_ANGLE_DEG = 5;
 
+function createArmEdge(start, end, color) {
+  return { start, end, color, value: { value: computeDistance(start, end), unit: "m" } };
+}
+
 /** Returns the two arms, their guide extensions, and the arc that carries the label `angle`. */
 function createAngleEdges([firstEnd, vertex, secondEnd], angle) {
   const xAxis = normalizeVector(subtractVectors(firstEnd, vertex));
@@ -35,11 +39,11 @@ function createAngleEdges([firstEnd, vertex, secondEnd], angle) {
   arcEdges[Math.floor(arcEdges.length / 2)].value = angle;
 
   return [
-    { start: firstEnd, end: vertex, color: "blue" },
-    { start: vertex, end: secondEnd, color: "pink" },
+    ...arcEdges,
+    createArmEdge(firstEnd, vertex, "blue"),
+    createArmEdge(vertex, secondEnd, "pink"),
     { start: firstEnd, end: translatePoint(firstEnd, xAxis, GUIDE_LENGTH_M), color: "guide" },
     { start: secondEnd, end: translatePoint(secondEnd, secondAxis, GUIDE_LENGTH_M), color: "guide" },
-    ...arcEdges,
   ];
 }
 
