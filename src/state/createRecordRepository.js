@@ -30,8 +30,9 @@ export function createRecordRepository({ storage, files }) {
     return parseEntry(await storage.readItem(SAMPLES_KEY_PREFIX + recordId), samplesSchema);
   }
 
-  async function writeRecord(record, { writeSnapshot, samples } = {}) {
-    if (writeSnapshot) await writeSnapshot(record.snapshotPath);
+  async function writeRecord(record, { snapshotUri, snapshotBytes, samples } = {}) {
+    if (snapshotUri) await files.copyFile(snapshotUri, record.snapshotPath);
+    if (snapshotBytes) await files.writeBytes(record.snapshotPath, snapshotBytes);
     if (samples) await storage.writeItem(SAMPLES_KEY_PREFIX + record.id, serializeEntry(samplesSchema.parse(samples)));
     await storage.writeItem(RECORD_KEY_PREFIX + record.id, serializeEntry(record));
   }

@@ -66,9 +66,8 @@ export function createRecordsStore({ storage, files, createId }) {
       const id = createId();
       const createdAt = Date.now();
       const snapshotPath = snapshotUri ? getSnapshotPath(id) : null;
-      const writeSnapshot = snapshotUri ? (path) => files.copyFile(snapshotUri, path) : undefined;
       const record = { ...fields, id, createdAt, updatedAt: createdAt, deletedAt: null, snapshotPath };
-      return putRecord(record, { writeSnapshot, samples });
+      return putRecord(record, { snapshotUri, samples });
     }
 
     function updateRecord(recordId, changes) {
@@ -96,7 +95,7 @@ export function createRecordsStore({ storage, files, createId }) {
       loadRecords: () => enqueueTask(loadRecords),
       /** Takes the record's fields, plus an optional temporary JPEG `snapshotUri` and session `samples`. */
       saveRecord: (draft) => enqueueTask(() => saveRecord(draft)),
-      /** Inserts or replaces a complete record. `attachments` is {writeSnapshot(path), samples}, both optional. */
+      /** Inserts or replaces a complete record. `attachments` is {snapshotBytes, samples}, both optional. */
       putRecord: (record, attachments) => enqueueTask(() => putRecord(record, attachments)),
       updateRecord: (recordId, changes) => enqueueTask(() => updateRecord(recordId, changes)),
       deleteRecord: (recordId) => enqueueTask(() => deleteRecord(recordId)),

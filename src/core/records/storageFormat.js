@@ -1,4 +1,6 @@
-export const SCHEMA_VERSION = 1;
+import { parseJsonOrNull } from "../text/parseJsonOrNull.js";
+
+const SCHEMA_VERSION = 1;
 
 export const RECORD_KEY_PREFIX = "record:";
 export const SAMPLES_KEY_PREFIX = "samples:";
@@ -16,12 +18,7 @@ export function serializeEntry(data) {
 
 /** Returns the data in stored `text`, or null if it is not JSON, has another version or violates `schema`. */
 export function parseEntry(text, schema) {
-  let entry;
-  try {
-    entry = JSON.parse(text);
-  } catch {
-    return null;
-  }
+  const entry = parseJsonOrNull(text);
   if (entry?.schemaVersion !== SCHEMA_VERSION) return null;
   return schema.safeParse(entry.data).data ?? null;
 }

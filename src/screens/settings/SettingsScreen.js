@@ -8,6 +8,7 @@ import { Text } from "../../components/Text";
 import { UnitSystemControl } from "../../components/UnitSystemControl";
 import { formatValue } from "../../core/format/formatValue";
 import { useSettings, useUpdateSettings } from "../../hooks/useSettings";
+import { DataSection } from "./DataSection";
 
 const DECIMALS_OPTIONS = [0, 1, 2, 3].map((value) => ({ value, label: String(value) }));
 const INCH_OPTIONS = [
@@ -20,7 +21,7 @@ const EXAMPLE_VALUES = [
   { value: 19.0372, unit: "m²" },
 ];
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen() {
   const settings = useSettings((value) => value);
   const updateSettings = useUpdateSettings();
 
@@ -64,11 +65,7 @@ export function SettingsScreen({ navigation }) {
           />
         </ListGroup>
       </Section>
-      <Section title="Your data">
-        <ListGroup>
-          <ListRow label="About privacy" onPress={() => navigation.navigate("Privacy")} />
-        </ListGroup>
-      </Section>
+      <DataSection />
       <Text variant="caption" tone="secondary" className="text-center">
         Handspan {appConfig.expo.version} · Works offline
       </Text>
