@@ -39,7 +39,7 @@ function DepthScannerExplainer() {
   return (
     <ToolStateScreen
       icon="roomScanner"
-      title="This tool needs a depth scanner"
+      title="Needs a depth scanner"
       message={
         "Scanning walls takes the LiDAR sensor of an iPhone Pro or iPad Pro.\n\n" +
         "You can still quote a room: trace its floor with Area, save it, then open Materials and add the ceiling " +

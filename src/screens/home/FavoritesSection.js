@@ -16,7 +16,7 @@ const LONG_PRESS_DELAY_MS = 450;
 const MAX_LONG_PRESS_MOVEMENT_PT = 10;
 
 /** A long press lifts a tile. Dragging it reorders the favorites, and releasing it without moving unpins it. */
-export function FavoritesSection({ scrollRef }) {
+export function FavoritesSection() {
   const { favoriteToolIds, setFavoriteToolIds, toggleFavorite } = useFavorites();
   const columnCount = useColumnCount();
   const dragRef = useRef({ firstTouch: null, hasMoved: false });
@@ -46,7 +46,6 @@ export function FavoritesSection({ scrollRef }) {
         columns={columnCount}
         columnGap={8}
         rowGap={8}
-        scrollableRef={scrollRef}
         dragActivationDelay={LONG_PRESS_DELAY_MS}
         renderItem={renderFavorite}
         onDragStart={handleDragStart}

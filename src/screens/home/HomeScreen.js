@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { IconButton } from "../../components/IconButton";
@@ -18,13 +17,12 @@ import { ToolTile } from "./ToolTile";
 
 export function HomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
-  const scrollRef = useAnimatedRef();
   const [query, setQuery] = useState("");
   const areSettingsReadable = useStore(useStores().settings, ({ status }) => status === "ready");
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <Animated.ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
         <View
           className="w-full gap-3 self-center px-4 pt-2"
           style={{ maxWidth: MAX_CONTENT_WIDTH_PT, paddingBottom: insets.bottom + 16 }}
@@ -38,17 +36,17 @@ export function HomeScreen({ navigation }) {
           </View>
           <SearchField label={`Search ${TOOLS.length} tools`} value={query} onChangeText={setQuery} />
           {!areSettingsReadable && <Notice message="Your settings couldn't be read, so the defaults are in use." />}
-          {query.trim() ? <SearchResults query={query} /> : <AllTools scrollRef={scrollRef} />}
+          {query.trim() ? <SearchResults query={query} /> : <AllTools />}
         </View>
-      </Animated.ScrollView>
+      </ScrollView>
     </View>
   );
 }
 
-function AllTools({ scrollRef }) {
+function AllTools() {
   return (
     <>
-      <FavoritesSection scrollRef={scrollRef} />
+      <FavoritesSection />
       {TOOL_GROUPS.map((group) => (
         <Section key={group.id} title={group.title}>
           <ToolGrid tools={group.tools} />
