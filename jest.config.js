@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@shopify",
+  "exifreader",
   "pitchy",
   "jsts",
   "d3-",

@@ -34,7 +34,17 @@ const ARC_PROPS = {
  * An arc that springs to `value` (null for no reading), with `children` at its center. `size` is its width.
  * `zones` is [{from, color}] in ascending order, and colors the ticks. `markerValue` marks a reference on the arc.
  */
-export function Gauge({ value, minimum, maximum, size = 280, color, zones = [], markerValue, children }) {
+export function Gauge({
+  value,
+  minimum,
+  maximum,
+  size = 280,
+  color,
+  zones = [],
+  markerValue,
+  formatLabel = String,
+  children,
+}) {
   const { colors, accent } = useTheme();
   const getFraction = (scaleValue) => clampValue((scaleValue - minimum) / (maximum - minimum), 0, 1);
   const targetFraction = getFraction(value ?? minimum);
@@ -80,10 +90,10 @@ export function Gauge({ value, minimum, maximum, size = 280, color, zones = [], 
           />
         )}
         <SvgText {...labelProps} x={ARC_START.x} textAnchor="middle">
-          {minimum}
+          {formatLabel(minimum)}
         </SvgText>
         <SvgText {...labelProps} x={ARC_END.x} textAnchor="middle">
-          {maximum}
+          {formatLabel(maximum)}
         </SvgText>
       </Svg>
       <View className="absolute inset-x-0 bottom-0 items-center justify-center" style={{ top: size * 0.22 }}>

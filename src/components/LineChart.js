@@ -46,7 +46,7 @@ function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGa
     const point = [scaleX(t), scaleY(v)];
     return index > 0 && t - visibleSamples[index - 1].t > maxGap ? [null, point] : [point];
   });
-  const lastPoint = points.at(-1);
+  const runEndPoints = points.filter((point, index) => point && !points[index + 1]);
   const getRuleProps = (value) => ({ x1: plotLeft, x2: width, y1: scaleY(value), y2: scaleY(value) });
   const labelProps = { fill: colors.secondary, fontSize: 11, fontFamily: FONT_FAMILIES.regular };
 
@@ -56,7 +56,7 @@ function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGa
         <Fragment key={tick}>
           <Line {...getRuleProps(tick)} stroke={colors.separator} />
           <SvgText {...labelProps} x={0} y={scaleY(tick) + 4}>
-            {String(tick)}
+            {String(tick).replace("-", "−")}
           </SvgText>
         </Fragment>
       ))}
@@ -74,10 +74,10 @@ function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGa
       {Number.isFinite(referenceValue) && (
         <Line {...getRuleProps(referenceValue)} stroke={colors.secondary} strokeDasharray="4 4" />
       )}
-      {lastPoint && timeLabels && (
+      {points.length > 0 && timeLabels && (
         <Path d={area().defined(Boolean).y0(plotBottom).digits(1)(points)} fill={accent.line} fillOpacity={0.12} />
       )}
-      {lastPoint && (
+      {points.length > 0 && (
         <>
           <Path
             d={line().defined(Boolean).digits(1)(points)}
@@ -87,7 +87,9 @@ function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGa
             strokeLinejoin="round"
             strokeLinecap="round"
           />
-          <Circle cx={lastPoint[0]} cy={lastPoint[1]} r={3.5} fill={accent.line} />
+          {runEndPoints.map(([x, y], index) => (
+            <Circle key={index} cx={x} cy={y} r={3.2} fill={accent.line} />
+          ))}
         </>
       )}
     </Svg>

@@ -29,15 +29,13 @@ const FIXED_DECIMALS = {
   "dB(C)": 1,
   "dB(Z)": 1,
   EV: 1,
-  fc: 1,
   hPa: 1,
   Hz: 1,
-  lx: 0,
   s: 0,
   µT: 1,
 };
 
-const ESTIMATED_UNITS = ["lx", "fc"];
+const ILLUMINANCE_UNITS = ["lx", "fc"];
 const UNSPACED_UNITS = ["", "°", "%"];
 
 /** Returns the unrounded {value, unit} of a ValueItem in `unitSystem`. Imperial lengths are decimal feet. */
@@ -54,10 +52,8 @@ export function formatValueParts(item, options) {
 
   const { value, unit } = convertValue(item, options.unitSystem);
   if (item.isSigned) return { number: formatSignedNumber(value, FIXED_DECIMALS[unit] ?? 1), unit };
-  if (unit in FIXED_DECIMALS) {
-    const prefix = ESTIMATED_UNITS.includes(unit) ? "≈ " : "";
-    return { number: prefix + formatNumber(value, FIXED_DECIMALS[unit]), unit };
-  }
+  if (unit in FIXED_DECIMALS) return { number: formatNumber(value, FIXED_DECIMALS[unit]), unit };
+  if (ILLUMINANCE_UNITS.includes(unit)) return { number: `≈ ${formatIlluminance(value)}`, unit };
 
   const smallerUnit = SMALLER_UNITS[unit];
   if (smallerUnit && value > 0 && value < smallerUnit.limit) {
@@ -77,6 +73,10 @@ function getTypedLengthOptions(lengthM, options) {
   if (options.unitSystem === "imperial") return { ...options, inchDenominator: options.inchDenominator && 16 };
   const requiredDecimals = lengthM.toFixed(3).split(".")[1].replace(/0+$/, "").length;
   return { ...options, decimals: Math.max(options.decimals, requiredDecimals) };
+}
+
+function formatIlluminance(value) {
+  return value < 10 ? formatNumber(value, 1) : formatNumber(value, 0).replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
 /** Rounds to `decimals` places, but never rounds a positive `value` to zero. */

@@ -19,7 +19,8 @@ test.each([
   [{ value: 1013.26, unit: "hPa" }, "1013.3 hPa"],
   [{ value: 71.6, unit: "BPM" }, "72 BPM"],
   [{ value: 12, unit: "" }, "12"],
-  [{ value: 810.2, unit: "lx" }, "≈ 810 lx"],
+  [{ value: 1250.2, unit: "lx" }, "≈ 1,250 lx"],
+  [{ value: 0.42, unit: "lx" }, "≈ 0.4 lx"],
 ])("ignores the decimals setting for %j", (item, expected) => {
   expect(formatValue(item, { ...METRIC, decimals: 3 })).toBe(expected);
 });

@@ -19,6 +19,7 @@ export function formatHeadlineParts(record, formatOptions) {
 }
 
 export function formatHeadline(record, formatOptions) {
+  if (record.toolId === "dimension") return record.values.map((item) => formatValue(item, formatOptions)).join(" × ");
   return record.values.length > 0 ? formatValue(record.values[0], formatOptions) : getTextHeadline(record);
 }
 
