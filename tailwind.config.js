@@ -2,9 +2,8 @@ const path = require("node:path");
 const { COLORS, FONT_FAMILIES, RADII_PT, TYPE_SCALE_PT } = require("./src/theme/tokens");
 
 const REM_PT = 16;
-const SPACING_STEPS = [
-  0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 16, 20, 24, 32, 40, 48, 64,
-];
+// Half steps of the 4 pt grid, from 0 to 96. They are in px, so that only text follows the font scale.
+const SPACING_STEPS = Array.from({ length: 193 }, (_, index) => index / 2);
 
 function mapEntries(object, mapEntry) {
   return Object.fromEntries(Object.entries(object).map(mapEntry));
