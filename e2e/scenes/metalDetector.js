@@ -1,0 +1,20 @@
+import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+
+export const SCENES = [
+  {
+    async run(page, capture) {
+      await openToolWithPermission(page, "Metal detector");
+      await capture("starting");
+      await waitForText(page, "Metal detected");
+      await capture("alert");
+      await waitForText(page, "No metal nearby");
+      await capture("clear");
+      await pressButton(page, "Save");
+      await submitSaveSheet(page, "Hall stud");
+      await pressButton(page, "Back");
+      await pressButton(page, "History");
+      await page.getByText("Hall stud").click();
+      await capture("record");
+    },
+  },
+];

@@ -1,0 +1,25 @@
+import { createSessionFields } from "../../core/sensors/samples";
+
+/** StatusChip props for each signal of the detector. */
+export const SIGNAL_STATUSES = {
+  none: { label: "No metal nearby", tone: "success", icon: "checkmark-circle" },
+  weak: { label: "Possible metal", tone: "warning", icon: "radio-outline" },
+  alert: { label: "Metal detected", tone: "danger", icon: "magnet" },
+};
+
+/** Returns the ValueItems that accompany a reading's field strength. */
+export function listMetalValues({ baselineUT, changeUT, peakChangeUT }) {
+  return [
+    { label: "Baseline", value: baselineUT, unit: "µT" },
+    { label: "Change", value: changeUT, unit: "µT", isSigned: true },
+    { label: "Peak", value: peakChangeUT, unit: "µT", isSigned: true },
+  ];
+}
+
+export function createMetalDraft({ reading, trace }) {
+  return {
+    values: [{ label: "Field strength", value: reading.fieldUT, unit: "µT" }, ...listMetalValues(reading)],
+    details: [{ label: "Result", text: SIGNAL_STATUSES[reading.signal].label }],
+    ...createSessionFields(trace, Date.now()),
+  };
+}
