@@ -11,6 +11,11 @@ export function useRecords(selector) {
   return useStore(useStores().records, selector);
 }
 
+/** Returns the record with `recordId`, or null if there is none. */
+export function useRecord(recordId) {
+  return useRecords(({ records }) => records.find(({ id }) => id === recordId) ?? null);
+}
+
 export function useProjects(selector) {
   return useStore(useStores().projects, selector);
 }
