@@ -3,7 +3,7 @@ import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
@@ -43,9 +43,9 @@ export default function App({ services }) {
         <ServicesContext value={services}>
           <StoresContext value={stores}>
             <ImageRendererProvider>
-              <BottomSheetModalProvider>
+              <PortalProvider>
                 <AppNavigator />
-              </BottomSheetModalProvider>
+              </PortalProvider>
               <ToastHost />
             </ImageRendererProvider>
           </StoresContext>

@@ -8,6 +8,12 @@ import { isDesktopWindow, showPhoneFrame } from "./phoneFrame";
 // BottomSheetTextInput calls this on blur, and react-native-web has it only under its former name.
 TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 
+// A browser scrolls a sheet's container to reveal an input that takes focus while the sheet is still sliding in.
+const { focus } = HTMLElement.prototype;
+HTMLElement.prototype.focus = function focusWithoutScrolling() {
+  focus.call(this, { preventScroll: true });
+};
+
 async function startApp() {
   // Skia reads CanvasKit when it is imported, so the app's modules load afterwards.
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });

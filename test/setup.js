@@ -1,5 +1,5 @@
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
-jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
 jest.mock("../global.css", () => ({}));
 require("@shopify/react-native-skia/jestSetup");
 require("react-native-reanimated").setUpTests();

@@ -7,6 +7,7 @@ const AVAILABILITY_CHECKS = {
   camera: (services) => services.device.hasCamera(),
   accelerometer: (services) => services.sensors.isAvailable("accelerometer"),
   barometer: (services) => services.sensors.isAvailable("barometer"),
+  light: (services) => services.sensors.isAvailable("light"),
   magnetometer: (services) => services.sensors.isAvailable("magnetometer"),
 };
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
+import { PermissionGate } from "../components/PermissionGate";
 import { SaveRecordProvider } from "../components/SaveRecordProvider";
 import { useServices } from "../hooks/useServices";
 import { useSettings } from "../hooks/useSettings";
@@ -7,7 +8,6 @@ import { AccentContext } from "../hooks/useTheme";
 import { ToolContext } from "../hooks/useTool";
 import { AvailabilityGate } from "./AvailabilityGate";
 import { GuideSheet } from "./GuideSheet";
-import { PermissionGate } from "./PermissionGate";
 import { ToolErrorBoundary } from "./ToolErrorBoundary";
 
 /** Wraps every tool screen. `children` mount only once the hardware is available and the permission is granted. */

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { StatusChip } from "../components/StatusChip";
-import { ToolScreen } from "../components/ToolScreen";
-import { ToolStateScreen } from "../components/ToolStateScreen";
+import { StatusChip } from "./StatusChip";
+import { ToolScreen } from "./ToolScreen";
+import { ToolStateScreen } from "./ToolStateScreen";
 import { usePermission } from "../hooks/usePermission";
 
 const MOTION_TEXT = {
@@ -31,7 +31,8 @@ const TEXT_BY_KIND = {
   barometer: MOTION_TEXT,
 };
 
-export function PermissionGate({ permission, children }) {
+/** Mounts `children` once `permission` (see the Tool type) is granted. `extraActions` are Button props. */
+export function PermissionGate({ permission, extraActions = [], children }) {
   const { status, requestAccess, openSettings } = usePermission(permission.kind);
   const [isSkipped, setIsSkipped] = useState(false);
 
@@ -49,7 +50,7 @@ export function PermissionGate({ permission, children }) {
         icon={text.icon}
         title={text.deniedTitle}
         message={`${permission.reason} Turn on ${text.settingName} for Handspan in Settings, then come back.`}
-        actions={[{ label: "Open Settings", onPress: openSettings }, ...skipActions]}
+        actions={[{ label: "Open Settings", onPress: openSettings }, ...skipActions, ...extraActions]}
       />
     );
   }
@@ -59,7 +60,7 @@ export function PermissionGate({ permission, children }) {
       icon={text.icon}
       title={text.requestTitle}
       message={permission.reason}
-      actions={[{ label: "Allow", onPress: requestAccess }, ...skipActions]}
+      actions={[{ label: "Allow", onPress: requestAccess }, ...skipActions, ...extraActions]}
       backLabel="Not now"
     >
       <StatusChip icon="lock-closed" label={text.privacyNote} />
