@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ListSeparator } from "../../components/List";
@@ -8,10 +8,15 @@ import { Text } from "../../components/Text";
 import { formatDayTitle, isCreatedOnSameDay } from "../../core/records/searchRecords";
 import { HistoryRow } from "./HistoryRow";
 
-/** `records`, newest first, in a card per day. Each row finds its day's edges from its neighbors when it renders. */
-export function HistoryList({ records }) {
+/** The matches of `filter`, in a card per day. Each row finds its day's edges from its neighbors when it renders. */
+export function HistoryList({ filter: { query, toolId, project, matches: records }, header }) {
+  const listRef = useRef(null);
   const insets = useSafeAreaInsets();
   const [nowMs] = useState(Date.now);
+
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [query, toolId, project]);
 
   function renderRecord({ item: record, index }) {
     const isFirstOfDay = !isCreatedOnSameDay(record, records[index - 1]);
@@ -44,7 +49,9 @@ export function HistoryList({ records }) {
 
   return (
     <FlashList
+      ref={listRef}
       data={records}
+      ListHeaderComponent={header}
       keyExtractor={(record) => record.id}
       renderItem={renderRecord}
       keyboardDismissMode="on-drag"

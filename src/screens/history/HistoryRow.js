@@ -7,6 +7,7 @@ import { RecordRow } from "../../components/RecordRow";
 import { Text } from "../../components/Text";
 import { getToolTitle } from "../../core/records/toolIds";
 import { useDeleteRecord } from "../../hooks/useDeleteRecord";
+import { useProject } from "../../hooks/useStores";
 import { OVERLAY_COLORS } from "../../theme/tokens";
 
 const DELETE_THRESHOLD_PT = 96;
@@ -30,6 +31,7 @@ export const HistoryRow = memo(function HistoryRow({ record }) {
   const swipeableRef = useRef(null);
   const [isSwiping, setIsSwiping] = useState(false);
   const deleteWithUndo = useDeleteRecord();
+  const project = useProject(record.projectId);
 
   // FlashList recycles this component for other records.
   useLayoutEffect(() => swipeableRef.current.reset(), [record.id]);
@@ -50,7 +52,7 @@ export const HistoryRow = memo(function HistoryRow({ record }) {
     >
       <RecordRow
         record={record}
-        caption={`${getToolTitle(record.toolId)} · ${format(record.createdAt, "HH:mm")}`}
+        caption={`${project?.name ?? getToolTitle(record.toolId)} · ${format(record.createdAt, "HH:mm")}`}
         disabled={isSwiping}
         accessibilityActions={[{ name: "delete", label: "Delete" }]}
         onAccessibilityAction={handleDelete}

@@ -1,89 +1,117 @@
-import { useMemo, useState } from "react";
-import { View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView, View } from "react-native";
 import { Button } from "../../components/Button";
-import { Chip, ChipRow } from "../../components/Chip";
+import { ExportMenu } from "../../components/ExportMenu";
+import { ExportProgress } from "../../components/ExportProgress";
+import { IconWell } from "../../components/IconWell";
+import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { SearchField } from "../../components/SearchField";
 import { StateView } from "../../components/StateView";
 import { formatCount } from "../../core/format/formatNumber";
-import { searchRecords } from "../../core/records/searchRecords";
-import { useRecords } from "../../hooks/useStores";
-import { TOOLS } from "../../tools/catalog";
+import { useRecordExport } from "../../hooks/useRecordExport";
+import { useProjects, useRecords } from "../../hooks/useStores";
+import { HistoryFilters } from "./HistoryFilters";
 import { HistoryList } from "./HistoryList";
-
-const EMPTY_FILTER = { query: "", toolId: null };
+import { useHistoryFilter } from "./useHistoryFilter";
 
 export function HistoryScreen() {
   const unreadableCount = useRecords((state) => state.unreadableCount);
+  const filter = useHistoryFilter();
+  const { openMenu, isExporting, menuProps, progressProps } = useRecordExport(
+    filter.project?.name ?? "Measurements",
+    filter.matches,
+  );
+  const matchCount = filter.matches.length;
+  const exportAction = { icon: "share-outline", label: "Export list", isDisabled: isExporting, onPress: openMenu };
+
   return (
-    <Screen title="History" isScrollable={false}>
+    <Screen
+      title="History"
+      action={matchCount > 0 ? exportAction : undefined}
+      footer={progressProps && <ExportProgress {...progressProps} />}
+      isScrollable={false}
+    >
       {unreadableCount > 0 && (
         <View className="px-4 py-1">
           <Notice message={`${formatCount(unreadableCount, "record")} couldn't be read. Nothing was deleted.`} />
         </View>
       )}
-      <HistoryContent />
+      <HistoryContent filter={filter} />
+      {menuProps && <ExportMenu title={`Export ${formatCount(matchCount, "record")}`} {...menuProps} />}
     </Screen>
   );
 }
 
-function HistoryContent() {
-  const { status, records, loadRecords } = useRecords((state) => state);
+function HistoryContent({ filter }) {
+  const { status: recordsStatus, records, loadRecords } = useRecords((state) => state);
+  const { status: projectsStatus, projects, loadProjects } = useProjects((state) => state);
 
-  if (status === "loading") return <StateView title="Loading your records" />;
-  if (status === "failed") {
+  function handleRetry() {
+    loadRecords();
+    loadProjects();
+  }
+
+  if (recordsStatus === "loading") return <StateView title="Loading your records" />;
+  if (recordsStatus === "failed" || projectsStatus === "failed") {
     return (
       <StateView icon="alert-circle-outline" title="Couldn't load your records" message="Nothing was deleted.">
-        <Button label="Retry" className="mt-2 min-w-48" onPress={() => loadRecords()} />
+        <Button label="Retry" className="mt-2 min-w-48" onPress={handleRetry} />
       </StateView>
     );
   }
-  if (records.length === 0) {
-    return (
-      <StateView
-        icon="time-outline"
-        title="No saved measurements yet"
-        message="Tap Save in any tool, and the result will be waiting here."
-      />
-    );
-  }
-  return <FilteredRecords records={records} />;
-}
 
-function FilteredRecords({ records }) {
-  const [filter, setFilter] = useState(EMPTY_FILTER);
-  const usedToolIds = useMemo(() => new Set(records.map(({ toolId }) => toolId)), [records]);
-  const matches = useMemo(() => searchRecords(records, filter), [records, filter]);
-  const updateFilter = (changes) => setFilter({ ...filter, ...changes });
-
+  const projectLink = filter.project && <ProjectLink project={filter.project} />;
   return (
     <>
-      <View className="gap-1.5 px-4 pt-1">
-        <SearchField
-          label="Search names and notes"
-          value={filter.query}
-          onChangeText={(query) => updateFilter({ query })}
-        />
-        <ChipRow label="Filter by tool">
-          <Chip label="All" isSelected={filter.toolId === null} onPress={() => updateFilter({ toolId: null })} />
-          {TOOLS.filter(({ id }) => usedToolIds.has(id) || id === filter.toolId).map(({ id, title }) => (
-            <Chip
-              key={id}
-              label={title}
-              isSelected={filter.toolId === id}
-              onPress={() => updateFilter({ toolId: id })}
-            />
-          ))}
-        </ChipRow>
-      </View>
-      {matches.length > 0 ? (
-        <HistoryList records={matches} />
+      {(records.length > 0 || projects.length > 0) && <HistoryFilters filter={filter} />}
+      {filter.matches.length > 0 ? (
+        <HistoryList filter={filter} header={projectLink} />
       ) : (
-        <StateView icon="search" title="No matching records" message="Try another word, or clear the filters.">
-          <Button label="Clear filters" className="mt-2 min-w-48" onPress={() => setFilter(EMPTY_FILTER)} />
-        </StateView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          contentContainerClassName="grow"
+        >
+          {projectLink}
+          {records.length > 0 ? <NoMatchesView onClear={filter.clearFilter} /> : <NoRecordsView />}
+        </ScrollView>
       )}
     </>
+  );
+}
+
+function ProjectLink({ project }) {
+  const navigation = useNavigation();
+  return (
+    <View className="px-4 py-2">
+      <ListGroup>
+        <ListRow
+          aria-label={`Open ${project.name}`}
+          leading={<IconWell name="folder-open-outline" />}
+          label={`Open ${project.name}`}
+          caption="Totals, materials and report"
+          onPress={() => navigation.navigate("Project", { projectId: project.id })}
+        />
+      </ListGroup>
+    </View>
+  );
+}
+
+function NoRecordsView() {
+  return (
+    <StateView
+      icon="time-outline"
+      title="No saved measurements yet"
+      message="Tap Save in any tool, and the result will be waiting here."
+    />
+  );
+}
+
+function NoMatchesView({ onClear }) {
+  return (
+    <StateView icon="search" title="No matching records" message="Try another word, or clear the filters.">
+      <Button label="Clear filters" className="mt-2 min-w-48" onPress={onClear} />
+    </StateView>
   );
 }

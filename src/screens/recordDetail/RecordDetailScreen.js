@@ -1,60 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
 import { format } from "date-fns/format";
 import { useState } from "react";
 import { View } from "react-native";
-import { ActionSheet } from "../../components/ActionSheet";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { ExportMenu } from "../../components/ExportMenu";
+import { ExportProgress } from "../../components/ExportProgress";
 import { IconButton } from "../../components/IconButton";
+import { IconWell } from "../../components/IconWell";
+import { ListGroup, ListRow } from "../../components/List";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
+import { hasMaterials } from "../../core/materials/hasMaterials";
 import { formatDayTitle } from "../../core/records/searchRecords";
 import { useDeleteRecord } from "../../hooks/useDeleteRecord";
-import { useRecords } from "../../hooks/useStores";
+import { useRecordExport } from "../../hooks/useRecordExport";
+import { useProject, useRecord } from "../../hooks/useStores";
 import { AccentContext } from "../../hooks/useTheme";
 import { getTool } from "../../tools/catalog";
 import { EditRecordSheet } from "./EditRecordSheet";
+import { MoveRecordSheet } from "./MoveRecordSheet";
 import { RecordMedia } from "./RecordMedia";
 import { RecordValues } from "./RecordValues";
-import { useShareRecord } from "./useShareRecord";
+import { useShareFormats } from "./useShareFormats";
 
-export function RecordDetailScreen({ route, navigation }) {
-  const record = useRecords((state) => state.records.find(({ id }) => id === route.params.recordId));
+export function RecordDetailScreen({ route }) {
+  const record = useRecord(route.params.recordId);
   // The record is missing only during the transition that follows its deletion.
   if (!record) return <Screen title="" />;
 
   return (
     <AccentContext value={getTool(record.toolId).group}>
-      <RecordDetail record={record} onDeleted={() => navigation.goBack()} />
+      <RecordDetail record={record} />
     </AccentContext>
   );
 }
 
-function RecordDetail({ record, onDeleted }) {
+function RecordDetail({ record }) {
+  const navigation = useNavigation();
+  const project = useProject(record.projectId);
   const [openSheet, setOpenSheet] = useState(null);
   const [nowMs] = useState(Date.now);
   const deleteWithUndo = useDeleteRecord();
-  const { shareActions, isSharing } = useShareRecord(record);
+  const shareFormats = useShareFormats(record);
+  const { openMenu, isExporting, menuProps, progressProps } = useRecordExport(record.name, [record]);
   const closeSheet = () => setOpenSheet(null);
 
   async function handleDelete() {
-    if (await deleteWithUndo(record)) onDeleted();
+    if (await deleteWithUndo(record)) navigation.goBack();
   }
 
-  const footer = (
+  const buttons = (
     <>
       <Button label="Delete" variant="destructive" className="flex-1" onPress={handleDelete} />
-      <Button
-        label="Share"
-        icon="share-outline"
-        className="flex-1"
-        isBusy={isSharing}
-        onPress={() => setOpenSheet("share")}
-      />
+      <Button label="Share" icon="share-outline" className="flex-1" isBusy={isExporting} onPress={openMenu} />
     </>
   );
 
   return (
-    <Screen title={getTool(record.toolId).title} footer={footer}>
+    <Screen
+      title={getTool(record.toolId).title}
+      footer={progressProps ? <ExportProgress {...progressProps} /> : buttons}
+    >
       <RecordMedia record={record} />
       <View className="flex-row items-center gap-3 px-0.5">
         <View className="flex-1">
@@ -67,14 +74,29 @@ function RecordDetail({ record, onDeleted }) {
         </View>
         <IconButton icon="pencil" label="Edit name and note" onPress={() => setOpenSheet("edit")} />
       </View>
+      {hasMaterials(record) && (
+        <ListGroup>
+          <ListRow
+            aria-label="Materials"
+            leading={<IconWell name="layers-outline" size={40} />}
+            label="Materials"
+            caption="Flooring, paint and baseboard"
+            onPress={() => navigation.navigate("Materials", { recordId: record.id })}
+          />
+        </ListGroup>
+      )}
       <RecordValues record={record} />
+      <ListGroup>
+        <ListRow label="Project" value={project?.name ?? "None"} onPress={() => setOpenSheet("move")} />
+      </ListGroup>
       {record.note !== "" && (
         <Card title="Note">
           <Text selectable>{record.note}</Text>
         </Card>
       )}
       {openSheet === "edit" && <EditRecordSheet record={record} onClose={closeSheet} />}
-      {openSheet === "share" && <ActionSheet title="Share" actions={shareActions} onClose={closeSheet} />}
+      {openSheet === "move" && <MoveRecordSheet record={record} onClose={closeSheet} />}
+      {menuProps && <ExportMenu title="Share" leadingFormats={shareFormats} {...menuProps} />}
     </Screen>
   );
 }

@@ -1,14 +1,18 @@
 import { useEffect, useState } from "react";
 import { Image, View } from "react-native";
 import { Icon } from "../../components/Icon";
+import { fitReadoutSize, Readout } from "../../components/Readout";
+import { formatHeadlineParts } from "../../core/records/describeRecord";
 import { useServices } from "../../hooks/useServices";
+import { useFormatOptions } from "../../hooks/useSettings";
 import { useTheme } from "../../hooks/useTheme";
 import { SessionChart } from "./SessionChart";
 
 // A taller image is letterboxed, so that the values stay in view.
 const MIN_ASPECT_RATIO = 0.85;
+const HEADLINE_WIDTH_PT = 264;
 
-/** The picture of a record: its swatch, session chart or snapshot, or else its tool's icon. */
+/** The picture of a record: its swatch, session chart or snapshot, or else its tool's icon and its headline. */
 export function RecordMedia({ record }) {
   if (record.swatch) {
     return (
@@ -17,7 +21,7 @@ export function RecordMedia({ record }) {
   }
   if (record.session) return <SessionChart record={record} />;
   if (record.snapshotPath) return <Snapshot record={record} />;
-  return <ToolPlaceholder toolId={record.toolId} />;
+  return <ToolPlaceholder record={record} />;
 }
 
 function Snapshot({ record }) {
@@ -35,7 +39,7 @@ function Snapshot({ record }) {
     );
   }, [uri]);
 
-  if (isMissing) return <ToolPlaceholder toolId={record.toolId} />;
+  if (isMissing) return <ToolPlaceholder record={record} />;
   return (
     <View className="overflow-hidden rounded-card bg-surface">
       <Image
@@ -49,15 +53,17 @@ function Snapshot({ record }) {
   );
 }
 
-function ToolPlaceholder({ toolId }) {
+function ToolPlaceholder({ record }) {
   const { accent } = useTheme();
+  const headlineParts = formatHeadlineParts(record, useFormatOptions());
   return (
     <View
       testID="tool-placeholder"
-      className="h-40 items-center justify-center rounded-card"
+      className="h-48 items-center justify-center gap-2 rounded-card"
       style={{ backgroundColor: accent.tint }}
     >
-      <Icon name={toolId} size={72} tone="accent" />
+      <Icon name={record.toolId} size={48} tone="accent" />
+      <Readout {...headlineParts} size={fitReadoutSize(headlineParts, HEADLINE_WIDTH_PT, 52)} unitTone="muted" />
     </View>
   );
 }

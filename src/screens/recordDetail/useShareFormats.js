@@ -3,33 +3,26 @@ import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
 import { formatRecordCaption, formatRecordText } from "../../core/records/describeRecord";
 import { createFileName } from "../../core/text/createFileName";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useImageRenderer } from "../../hooks/useImageRenderer";
 import { useServices } from "../../hooks/useServices";
 import { useFormatOptions } from "../../hooks/useSettings";
 import { AccentContext } from "../../hooks/useTheme";
-import { useWriteErrorToast } from "../../hooks/useToast";
 import { getTool } from "../../tools/catalog";
 import { RecordMedia } from "./RecordMedia";
 import { RecordValues } from "./RecordValues";
 
 const IMAGE_WIDTH_PT = 400;
 
-/** Returns the ActionSheet actions that share `record`, and whether one is running. */
-export function useShareRecord(record) {
+/** Returns the ExportMenu formats that apply only to a single `record`: an image and plain text. */
+export function useShareFormats(record) {
   const { files, sharing } = useServices();
   const formatOptions = useFormatOptions();
   const renderImage = useImageRenderer();
-  const showWriteError = useWriteErrorToast();
-  const [runShare, isSharing] = useAsyncAction(
-    (share) => share(),
-    () => showWriteError("Couldn't share"),
-  );
 
   async function shareImage() {
     const hasSnapshot = record.snapshotPath !== null && files.hasFile(record.snapshotPath);
-    const photo = hasSnapshot ? await measurePhoto(files.getUri(record.snapshotPath)) : undefined;
-    const content = <ShareCard record={record} hasPhoto={hasSnapshot} />;
+    const photo = hasSnapshot ? await measurePhoto(files.getUri(record.snapshotPath)) : null;
+    const content = <ShareCard record={record} hasPhoto={photo !== null} />;
     const uri = await renderImage({ width: IMAGE_WIDTH_PT, photo, content });
     await sharing.shareFile({ uri, fileName: createFileName(record.name, "jpg"), mimeType: "image/jpeg" });
   }
@@ -39,24 +32,19 @@ export function useShareRecord(record) {
     return sharing.shareText({ text, fileName: createFileName(record.name, "txt"), mimeType: "text/plain" });
   }
 
-  const shareActions = [
-    {
-      label: "Image",
-      caption: "The picture with its values",
-      icon: "image-outline",
-      onPress: () => runShare(shareImage),
-    },
-    { label: "Text", caption: "The values and note", icon: "text-outline", onPress: () => runShare(shareText) },
+  return [
+    { label: "Image", caption: "The picture with its values", icon: "image-outline", shareExport: shareImage },
+    { label: "Text", caption: "The values and note", icon: "text-outline", shareExport: shareText },
   ];
-  return { shareActions, isSharing };
 }
 
+/** Resolves to the `photo` for renderImage, or to null if the image at `uri` cannot be decoded. */
 function measurePhoto(uri) {
-  return new Promise((resolve, reject) => {
+  return new Promise((resolve) => {
     Image.getSize(
       uri,
       (width, height) => resolve({ uri, height: Math.round((IMAGE_WIDTH_PT * height) / width) }),
-      reject,
+      () => resolve(null),
     );
   });
 }
