@@ -64,6 +64,7 @@ export function createSimulatedCamera(scenario) {
       uri: canvas.toDataURL("image/jpeg", 0.95),
       width: canvas.width,
       height: canvas.height,
+      frame: readFrame(),
     }),
     focusAt: async () => true,
     lockMetering: async () => scenario.camera !== "basic",

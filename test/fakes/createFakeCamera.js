@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { createScriptedCamera } from "../../dev/camera/createScriptedCamera";
+import { createFrame } from "../frames";
 
 const STILL = { uri: "file:///cache/still.jpg", width: 1200, height: 1600 };
 
@@ -25,10 +26,16 @@ export function createFakeCamera() {
     return null;
   }
 
+  async function captureStill() {
+    if (viewProps?.captureMode !== "color") return STILL;
+    const color = script.readColor(performance.now());
+    return { ...STILL, frame: createFrame(() => color) };
+  }
+
   return {
     ...events,
     View,
-    captureStill: jest.fn(async () => STILL),
+    captureStill: jest.fn(captureStill),
     focusAt: jest.fn(async () => true),
     lockMetering: jest.fn(async () => true),
     unlockMetering: jest.fn(async () => true),

@@ -1,3 +1,6 @@
+import { createElement, createRef, useEffect, useState } from "react";
+import { createEmitter } from "../../utils/createEmitter";
+
 /**
  * @typedef {"color" | "magnifier" | "pulse" | "exposure" | "photo"} CaptureMode Selects the lens and the outputs.
  *
@@ -19,9 +22,10 @@
  * @property {number} exposureDurationS
  * @property {number} iso
  * @property {number} aperture The f-number.
- * @property {"live" | "photo"} source The running camera at 4 Hz (iOS), or a small photo's EXIF at under 1 Hz (Android).
+ * @property {"live" | "photo"} source The running camera at 4 Hz (iOS), or a photo's EXIF at under 1 Hz (Android).
  *
- * @typedef {{uri: string, width: number, height: number}} Still A temporary JPEG and its upright size in pixels.
+ * @typedef {{uri: string, width: number, height: number, frame?: PixelFrame}} Still A temporary JPEG and its upright
+ *   size in pixels. In color mode, `frame` holds the uncompressed pixels.
  *
  * @typedef {object} CameraViewProps
  * @property {CaptureMode} captureMode Constant while the view is mounted.
@@ -43,7 +47,62 @@
  * @property {() => Promise<boolean>} unlockMetering
  */
 
+// VisionCamera is evaluated on first use, which keeps it out of the app's startup.
+const SESSION_LOADERS = {
+  color: () => require("./FrameSession").FrameSession,
+  pulse: () => require("./FrameSession").FrameSession,
+  magnifier: () => require("./PhotoSession").PhotoSession,
+  photo: () => require("./PhotoSession").PhotoSession,
+  exposure: () => require("./ExposureSession").ExposureSession,
+};
+
+/** Mounts the session of `captureMode` while it holds `cameraLock`. */
+function LockedSession({ cameraLock, ...props }) {
+  const { captureMode, onStateChange } = props;
+  const [hasLock, setHasLock] = useState(false);
+
+  useEffect(() => {
+    onStateChange({ status: "starting" });
+    const acquisition = cameraLock.acquireCamera();
+    acquisition.then(() => setHasLock(true));
+    return () => {
+      acquisition.then((releaseCamera) => releaseCamera());
+    };
+  }, [cameraLock, onStateChange]);
+
+  if (!hasLock) return null;
+  return createElement(SESSION_LOADERS[captureMode](), props);
+}
+
 /** @returns {Camera} */
-export function createCamera() {
-  return {};
+export function createCamera({ cameraLock }) {
+  const colorEmitter = createEmitter();
+  const exposureEmitter = createEmitter();
+  const sessionRef = createRef();
+
+  // A change of stabilization remounts the session. Android reports no reliable event after a reconfiguration in
+  // place, and it drops the zoom and the torch that are set too early.
+  const View = (props) => (
+    <LockedSession
+      key={String(props.isStabilized)}
+      {...props}
+      ref={sessionRef}
+      cameraLock={cameraLock}
+      onColorSample={colorEmitter.emit}
+      onExposureReading={exposureEmitter.emit}
+    />
+  );
+
+  return {
+    View,
+    onColorSample: colorEmitter.subscribe,
+    onExposureReading: exposureEmitter.subscribe,
+    async captureStill() {
+      if (!sessionRef.current) throw new Error("captureStill requires a running camera");
+      return sessionRef.current.captureStill();
+    },
+    focusAt: async (point) => sessionRef.current?.focusAt(point) ?? false,
+    lockMetering: async () => sessionRef.current?.lockMetering() ?? false,
+    unlockMetering: async () => sessionRef.current?.unlockMetering() ?? false,
+  };
 }
