@@ -1,0 +1,29 @@
+import { enterText, pressButton, selectOption, waitForText } from "../support/actions.js";
+import { findRows } from "../support/historyActions.js";
+
+export const SCENES = [
+  {
+    query: "records=sample",
+    async run(page, capture) {
+      await pressButton(page, "History");
+      await capture("list");
+      const { x, y, width, height } = await findRows(page, "Counter run").boundingBox();
+      await page.mouse.move(x + width - 10, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x + width - 160, y + height / 2, { steps: 8 });
+      await capture("swipe");
+      await page.mouse.up();
+      await waitForText(page, "Undo");
+      await capture("undo");
+      await pressButton(page, "Undo");
+      await selectOption(page, "Maple Street");
+      await selectOption(page, "Area");
+      await capture("filters");
+      await pressButton(page, "Export list");
+      await capture("export");
+      await pressButton(page, "Close");
+      await enterText(page, "Search names and notes", "garage");
+      await capture("no-matches");
+    },
+  },
+];
