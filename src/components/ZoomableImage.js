@@ -1,13 +1,15 @@
 import { useImperativeHandle } from "react";
-import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { computeImageRect } from "../core/geometry/imageFit";
 import { useImageZoom } from "../hooks/useImageZoom";
-import { useLayoutSize } from "../hooks/useLayoutSize";
+import { useViewSize } from "../hooks/useViewSize";
 
 const ZOOM_STEP_FACTOR = 1.5;
 const PAN_STEP_PT = 120;
+// A covering photo extends under the header and the panel, and must be able to move clear of them.
+const COVER_OVERSCROLL_PT = 200;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: "zoomIn", label: "Zoom in" },
@@ -27,11 +29,10 @@ const ACCESSIBILITY_ACTIONS = [
  * - `ref`: receives {zoomImage(factor)}, for zoom buttons.
  */
 export function ZoomableImage({ image, label, resizeMode = "contain", onTap, ref, children }) {
-  const { width, height } = useWindowDimensions();
-  const [layoutSize, handleLayout] = useLayoutSize();
-  const viewSize = layoutSize ?? { width, height };
+  const [viewSize, handleLayout] = useViewSize();
   const imageRect = computeImageRect(image, viewSize, resizeMode);
-  const { gesture, animatedStyle, moveImage, zoomImage } = useImageZoom({ viewSize, imageRect, onTap });
+  const overscrollPt = resizeMode === "cover" ? COVER_OVERSCROLL_PT : 0;
+  const { gesture, animatedStyle, moveImage, zoomImage } = useImageZoom({ viewSize, imageRect, overscrollPt, onTap });
   useImperativeHandle(ref, () => ({ zoomImage }));
 
   const actionHandlers = {

@@ -6,8 +6,11 @@ import { clampValue } from "../core/math/numbers";
 const MAX_SCALE = 8;
 const MAX_TAP_DISTANCE_PT = 10;
 
-/** Returns the gesture and the animated style of a ZoomableImage whose unzoomed photo is at `imageRect`. */
-export function useImageZoom({ viewSize, imageRect, onTap }) {
+/**
+ * Returns the gesture and the animated style of a ZoomableImage whose unzoomed photo is at `imageRect`.
+ * A pan can bring the photo's top or bottom edge up to `overscrollPt` into the view.
+ */
+export function useImageZoom({ viewSize, imageRect, overscrollPt, onTap }) {
   // `x` and `y` are the offset of the photo's center from the view's center, in points.
   const transform = useSharedValue({ x: 0, y: 0, scale: 1 });
   const viewCenter = { x: viewSize.width / 2, y: viewSize.height / 2 };
@@ -15,7 +18,7 @@ export function useImageZoom({ viewSize, imageRect, onTap }) {
   function setTransform(x, y, scale) {
     "worklet";
     const maxX = Math.max(0, (imageRect.width * scale - viewSize.width) / 2);
-    const maxY = Math.max(0, (imageRect.height * scale - viewSize.height) / 2);
+    const maxY = Math.max(0, (imageRect.height * scale - viewSize.height) / 2) + overscrollPt;
     transform.set({ x: clampValue(x, -maxX, maxX), y: clampValue(y, -maxY, maxY), scale });
   }
 

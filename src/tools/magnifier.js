@@ -5,8 +5,15 @@ export const MAGNIFIER_TOOL = {
   requirement: "camera",
   permission: { kind: "camera", reason: "The magnifier shows the camera image enlarged." },
   guide: {
-    steps: ["Point the camera at the detail.", "Pinch or drag the slider to zoom."],
-    tips: ["Freeze the image to read it without holding still."],
-    limits: ["High zoom enlarges the image without adding detail."],
+    steps: [
+      "Hold the phone about a hand's length from the detail.",
+      "Pinch or drag the slider to zoom, and tap to focus.",
+      "Tap Freeze to read without holding still. You can then zoom, move and save the picture.",
+    ],
+    tips: [
+      "If it's blurry, move back a little and zoom in instead.",
+      "The torch sharpens the picture in dim light. Tilt shiny labels to avoid its glare.",
+    ],
+    limits: ["High zoom enlarges the picture without adding detail.", "Some cameras have no torch or stabilization."],
   },
 };

@@ -1,0 +1,34 @@
+import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+
+export const SCENES = [
+  {
+    async run(page, capture) {
+      await openToolWithPermission(page, "Magnifier");
+      await waitForText(page, "2.0×");
+      await capture("live");
+      await pressButton(page, "Torch", "switch");
+      await page.getByRole("slider").click();
+      await page.getByRole("img", { name: "Camera image" }).click();
+      await capture("focus");
+      await pressButton(page, "Freeze");
+      await pressButton(page, "Zoom in");
+      await capture("frozen");
+      await pressButton(page, "Save");
+      await capture("save-sheet");
+      await submitSaveSheet(page, "Paint label");
+      await capture("saved");
+      await pressButton(page, "Back");
+      await pressButton(page, "History");
+      await page.getByText("Paint label").click();
+      await capture("record");
+    },
+  },
+  {
+    query: "camera=basic",
+    async run(page, capture) {
+      await openToolWithPermission(page, "Magnifier");
+      await waitForText(page, "This camera has no torch");
+      await capture("basic-camera");
+    },
+  },
+];
