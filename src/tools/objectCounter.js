@@ -9,11 +9,18 @@ export const OBJECT_COUNTER_TOOL = {
   },
   guide: {
     steps: [
-      "Spread the objects on a plain background.",
-      "Take a photo from above, or choose one.",
-      "Tap the photo to add or remove a mark.",
+      "Spread the objects in one layer on a plain surface.",
+      "From straight above, fit them inside the corners and tap Count. Or choose a photo from your library.",
+      "Check the numbers. Tap a mark to remove it, or tap a missed object to add one.",
     ],
-    tips: ["Use a background that contrasts with the objects."],
-    limits: ["Stacked or overlapping objects can be counted as one."],
+    tips: [
+      "Use soft light and a background that contrasts with the objects.",
+      "Raise Sensitivity for faint or tightly packed objects. Raise Minimum size to ignore crumbs.",
+      "Pinch to zoom in. Your corrections stay when you move a slider.",
+    ],
+    limits: [
+      "Stacked or overlapping objects can be counted as one. Remove that mark, then tap each object.",
+      "Patterned surfaces and clear objects need more corrections.",
+    ],
   },
 };
