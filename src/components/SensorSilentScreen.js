@@ -1,4 +1,7 @@
+import { useEffect, useState } from "react";
 import { ToolStateScreen } from "./ToolStateScreen";
+
+const RETRY_DURATION_MS = 2000;
 
 const MESSAGES_BY_KIND = {
   accelerometer: "The motion sensor isn't sending readings. Try again, and restart the phone if it keeps happening.",
@@ -8,14 +11,27 @@ const MESSAGES_BY_KIND = {
   light: "The light sensor isn't sending readings. Uncover the top of the screen and try again.",
 };
 
-/** The state for a SensorKind whose stream has gone silent. */
+/** The state for a SensorKind whose stream has gone silent. It stays during a retry, so no stale reading reappears. */
 export function SensorSilentScreen({ kind, onRetry }) {
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  useEffect(() => {
+    if (!isRetrying) return undefined;
+    const timer = setTimeout(() => setIsRetrying(false), RETRY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isRetrying]);
+
+  function handleRetry() {
+    setIsRetrying(true);
+    onRetry();
+  }
+
   return (
     <ToolStateScreen
       icon="pulse-outline"
       title="No signal from the sensor"
       message={MESSAGES_BY_KIND[kind]}
-      actions={[{ label: "Retry", onPress: onRetry }]}
+      actions={[{ label: "Retry", isBusy: isRetrying, onPress: handleRetry }]}
     />
   );
 }

@@ -19,26 +19,24 @@ export function useSensor(kind, sampleRateHz, onSample) {
 
   useEffect(() => {
     if (!isActive) return undefined;
-    const timeoutMs = SILENCE_TIMEOUTS_MS[kind];
     let silenceDurationMs = 0;
 
     const watchdog = setInterval(() => {
       silenceDurationMs += WATCHDOG_INTERVAL_MS;
-      if (silenceDurationMs >= timeoutMs) setIsSilent(true);
+      if (silenceDurationMs >= SILENCE_TIMEOUTS_MS[kind]) setIsSilent(true);
     }, WATCHDOG_INTERVAL_MS);
 
     const unsubscribe = sensors.subscribe(kind, sampleRateHz, (sample) => {
       // The light sensor reports only changes, so after its first sample, silence means steady light.
       if (kind === "light") clearInterval(watchdog);
-      if (silenceDurationMs >= timeoutMs) setIsSilent(false);
       silenceDurationMs = 0;
+      setIsSilent(false);
       handleSample(sample);
     });
 
     return () => {
       clearInterval(watchdog);
       unsubscribe();
-      setIsSilent(false);
     };
   }, [sensors, kind, sampleRateHz, isActive, restartCount]);
 

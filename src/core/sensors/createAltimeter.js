@@ -3,6 +3,7 @@ import { HISTORY_INTERVAL_MS, isWeatherStep } from "./pressureHistory.js";
 import { computeLowPassWeight } from "./samples.js";
 
 export const PRESSURE_SAMPLE_RATE_HZ = 20;
+export const PRESSURE_READING_INTERVAL_MS = 500;
 
 // Smooths Android's noisy samples, and barely delays those of iOS, which arrive filtered and a second apart.
 const TIME_CONSTANT_MS = 250;

@@ -13,8 +13,8 @@ const UNITS = {
 export function parseElevation(text, { unitSystem, decimalSeparator }) {
   const trimmedText = text.trim();
   const unit = Object.values(UNITS).find(({ suffixPattern }) => suffixPattern.test(trimmedText)) ?? UNITS[unitSystem];
-  const { value } = parseNumberInput(trimmedText.replace(unit.suffixPattern, ""), decimalSeparator);
-  if (value === undefined) return { error: "Enter a number, or 0 for sea level" };
+  const { value, error } = parseNumberInput(trimmedText.replace(unit.suffixPattern, ""), decimalSeparator);
+  if (value === undefined) return { error: error ?? "Enter a number, or 0 for sea level" };
 
   const elevationM = value * unit.sizeM;
   if (elevationM < MIN_ELEVATION_M || elevationM > MAX_ELEVATION_M) {

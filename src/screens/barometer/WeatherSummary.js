@@ -1,8 +1,8 @@
 import { View } from "react-native";
+import { Chip } from "../../components/Chip";
 import { Icon } from "../../components/Icon";
 import { Readout } from "../../components/Readout";
 import { StatusChip } from "../../components/StatusChip";
-import { Chip } from "../../components/Chip";
 import { Text } from "../../components/Text";
 import { formatNumber } from "../../core/format/formatNumber";
 import { useIsCompact } from "../../hooks/useIsCompact";

@@ -1,6 +1,10 @@
 import { useState } from "react";
 import { classifyCondition, computeRelativeAltitude, computeSeaLevelPressure } from "../../core/sensors/atmosphere";
-import { createAltimeter, PRESSURE_SAMPLE_RATE_HZ } from "../../core/sensors/createAltimeter";
+import {
+  createAltimeter,
+  PRESSURE_READING_INTERVAL_MS,
+  PRESSURE_SAMPLE_RATE_HZ,
+} from "../../core/sensors/createAltimeter";
 import { computePressureTrend } from "../../core/sensors/pressureHistory";
 import { appendSample, createRateLimiter } from "../../core/sensors/samples";
 import { useHaptics } from "../../hooks/useHaptics";
@@ -9,8 +13,6 @@ import { useSettings, useUpdateSettings } from "../../hooks/useSettings";
 import { usePressureHistory } from "./usePressureHistory";
 
 export const ALTITUDE_TRACE_DURATION_MS = 60000;
-
-const READING_INTERVAL_MS = 500;
 
 /**
  * Runs the barometer. `reading` is null at first, and then the altimeter's reading with `elevationM`,
@@ -22,7 +24,7 @@ export function useBarometer() {
   const playHaptic = useHaptics();
   const { history, hasWriteFailed, recordSample } = usePressureHistory();
   const [altimeter] = useState(createAltimeter);
-  const [isReadingDue] = useState(() => createRateLimiter(READING_INTERVAL_MS));
+  const [isReadingDue] = useState(() => createRateLimiter(PRESSURE_READING_INTERVAL_MS));
   const [altimeterReading, setAltimeterReading] = useState(null);
   const [recentSamples, setRecentSamples] = useState([]);
 

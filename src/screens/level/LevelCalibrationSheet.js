@@ -22,7 +22,7 @@ const STEP_TEXTS = {
   second: {
     title: "Step 2 of 2",
     instruction:
-      "Turn the phone half way round on the same spot, so that its ends swap places. Keep the same side down.",
+      "Turn the phone halfway around on the same spot, so that its ends swap places. Keep the same side down.",
     buttonLabel: "Measure second position",
   },
 };

@@ -8,11 +8,16 @@ export const ORIENTATION_LABELS = {
   rightEdge: "Right edge",
 };
 
-/** Returns "Level", or the adjustment that brings the steeper axis toward level. */
-export function getLevelAdvice({ isLevel, tiltDeg }) {
+// sin 22.5°, which divides a surface into eight equal directions.
+const MIN_AXIS_FRACTION = 0.38;
+
+/** Returns "Level", or the side or corner to raise. */
+export function getLevelAdvice({ isLevel, tiltDeg, angleDeg }) {
   if (isLevel) return "Level";
-  if (Math.abs(tiltDeg.x) >= Math.abs(tiltDeg.y)) return tiltDeg.x > 0 ? "Raise the left" : "Raise the right";
-  return tiltDeg.y > 0 ? "Raise the front" : "Raise the back";
+  const words = ["Raise"];
+  if (Math.abs(tiltDeg.y) >= angleDeg * MIN_AXIS_FRACTION) words.push(tiltDeg.y > 0 ? "front" : "back");
+  if (Math.abs(tiltDeg.x) >= angleDeg * MIN_AXIS_FRACTION) words.push(tiltDeg.x > 0 ? "left" : "right");
+  return words.join(" ");
 }
 
 /** Returns the ValueItems that accompany a reading's angle. */

@@ -1,4 +1,4 @@
-import { createSessionFields } from "../../core/sensors/samples";
+import { createTraceFields } from "../../core/sensors/samples";
 
 /** StatusChip props for each signal of the detector. */
 export const SIGNAL_STATUSES = {
@@ -12,14 +12,14 @@ export function listMetalValues({ baselineUT, changeUT, peakChangeUT }) {
   return [
     { label: "Baseline", value: baselineUT, unit: "µT" },
     { label: "Change", value: changeUT, unit: "µT", isSigned: true },
-    { label: "Peak", value: peakChangeUT, unit: "µT", isSigned: true },
+    { label: "Peak change", value: peakChangeUT, unit: "µT", isSigned: true },
   ];
 }
 
 export function createMetalDraft({ reading, trace }) {
   return {
     values: [{ label: "Field strength", value: reading.fieldUT, unit: "µT" }, ...listMetalValues(reading)],
-    details: [{ label: "Result", text: SIGNAL_STATUSES[reading.signal].label }],
-    ...createSessionFields(trace, Date.now()),
+    details: [{ label: "When saved", text: SIGNAL_STATUSES[reading.signal].label }],
+    ...createTraceFields(trace, Date.now()),
   };
 }
