@@ -1,7 +1,8 @@
 import { computePerimeter } from "../geometry/polygon.js";
 import { computeMedian, computeSum } from "../math/statistics.js";
 import { findEnclosures } from "./findEnclosures.js";
-import { measureWallCoverage } from "./measureWallCoverage.js";
+import { JOIN_DISTANCE_M } from "./joinWalls.js";
+import { MAX_WALL_DISTANCE_M, measureWallCoverage } from "./measureWallCoverage.js";
 import { computeOutsideFraction, measureWallFaces } from "./measureWallFaces.js";
 import { computeTotalArea, convertToFloorPoint, convertToPlanPoint, mapSegmentPoints } from "./planSpace.js";
 import { computeLength } from "./segment.js";
@@ -10,9 +11,6 @@ const MIN_COVERED_FRACTION = 0.7;
 const MIN_ENCLOSED_FLOOR_FRACTION = 0.98;
 const MAX_OUTSIDE_WALL_FRACTION = 0.02;
 const BOUNDING_RECTANGLE_CORNER_COUNT = 4;
-// How far an outline can be from its walls.
-const ENCLOSURE_TOLERANCE_M = 0.03;
-const ESTIMATE_TOLERANCE_M = 0.1;
 const MAX_DOORWAY_SILL_HEIGHT_M = 0.1;
 
 /**
@@ -29,7 +27,7 @@ export function buildFloorPlan(scan) {
   const enclosures = findEnclosures(walls);
   const floorOutline = scan.floorOutline.map(convertToPlanPoint);
   const { areaSource, outlines, missingEdges = [] } = selectOutlines(walls, enclosures.outlines, floorOutline);
-  const toleranceM = areaSource === "floorOutline" ? ESTIMATE_TOLERANCE_M : ENCLOSURE_TOLERANCE_M;
+  const toleranceM = areaSource === "floorOutline" ? MAX_WALL_DISTANCE_M : JOIN_DISTANCE_M;
   const convertToWorld = (point) => convertToFloorPoint(point, floorLevelM);
 
   return {
@@ -75,7 +73,7 @@ function isFullyEnclosed(walls, enclosedOutlines, floorOutline) {
   if (floorOutline.length > 0 && computeTotalArea(enclosedOutlines) >= minEnclosedAreaM2) return true;
   if (floorOutline.length > BOUNDING_RECTANGLE_CORNER_COUNT) return false;
   // The floor outline is missing or may be a bounding rectangle, so only the walls can show an open part.
-  return computeOutsideFraction(walls, enclosedOutlines, ENCLOSURE_TOLERANCE_M) <= MAX_OUTSIDE_WALL_FRACTION;
+  return computeOutsideFraction(walls, enclosedOutlines, JOIN_DISTANCE_M) <= MAX_OUTSIDE_WALL_FRACTION;
 }
 
 /** Returns the median of the wall heights, weighted by wall length. */

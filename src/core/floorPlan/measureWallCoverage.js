@@ -8,7 +8,7 @@ import {
   sliceSegment,
 } from "./segment.js";
 
-const MAX_WALL_DISTANCE_M = 0.1;
+export const MAX_WALL_DISTANCE_M = 0.1;
 const SAMPLE_SPACING_M = 0.02;
 
 /**

@@ -10,9 +10,9 @@ import { computeSignedArea } from "../geometry/polygon.js";
  *   floor polygon, or empty. It also exists for an open room, and can be a mere bounding rectangle.
  */
 
-// Both limits are far above a real scan, which RoomPlan ends at about 200 m² of floor.
+// Both limits are far above a real scan: an apartment has about 20 walls.
 const MAX_COORDINATE_M = 1000;
-const MAX_ITEM_COUNT = 2000;
+const MAX_ITEM_COUNT = 500;
 const MIN_SURFACE_WIDTH_M = 0.001;
 
 const coordinateSchema = z.number().min(-MAX_COORDINATE_M).max(MAX_COORDINATE_M);

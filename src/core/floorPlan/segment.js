@@ -78,6 +78,13 @@ export function findNearestSegment(point, segments) {
   return segments[distances.indexOf(Math.min(...distances))];
 }
 
+/** Returns the point where the infinite lines through two segments cross, or null if they are parallel. */
+export function findLineIntersection(a, b) {
+  const startSide = computeSide(a.start, b);
+  const endSide = computeSide(a.end, b);
+  return startSide === endSide ? null : interpolatePoints(a.start, a.end, startSide / (startSide - endSide));
+}
+
 export function computeSegmentDistance(a, b) {
   if (isCrossingLine(a, b) && isCrossingLine(b, a)) return 0;
   return Math.min(
@@ -88,8 +95,11 @@ export function computeSegmentDistance(a, b) {
   );
 }
 
-/** Returns whether the ends of `segment` are on opposite sides of the infinite line through `start` and `end`. */
-function isCrossingLine(segment, { start, end }) {
-  const computeSide = ({ x, y }) => (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
-  return computeSide(segment.start) * computeSide(segment.end) < 0;
+function isCrossingLine({ start, end }, line) {
+  return computeSide(start, line) * computeSide(end, line) < 0;
+}
+
+/** Returns a value proportional to the signed distance of a point from the infinite line through a segment. */
+function computeSide({ x, y }, { start, end }) {
+  return (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
 }

@@ -5,6 +5,7 @@ import {
   computeDirection,
   computeLength,
   computeMidpoint,
+  computeSegmentDistance,
   offsetSegment,
   resizeSegment,
   sliceSegment,
@@ -43,14 +44,20 @@ export function layoutDimensions(plan, obstacles, formatOptions) {
     const isEstimate = plan.missingEdges.includes(edge);
     const lengthText = formatLength(computeLength(edge) / plan.pointsPerMeter, formatOptions);
     const text = isEstimate ? `≈ ${lengthText}` : lengthText;
-    const dimension = listCandidates(edge, text, plan).find(({ shapes }) =>
-      shapes.every(({ axis, radiusPt }) => obstacles.isShapeClear(axis, radiusPt)),
-    );
+    const dimension = listCandidates(edge, text, plan).find((candidate) => isClear(candidate, obstacles, dimensions));
     if (!dimension) continue;
     dimension.shapes.forEach(({ axis, radiusPt }) => obstacles.addShape(axis, radiusPt));
-    dimensions.push({ label: dimension.label, lines: dimension.lines, isEstimate });
+    dimension.ticks.forEach((tick) => obstacles.addShape(tick, 0));
+    dimensions.push({ label: dimension.label, lines: [...dimension.lines, ...dimension.ticks], isEstimate });
   }
   return dimensions;
+}
+
+/** A tick may touch a wall or another line, but no label. */
+function isClear({ shapes, ticks }, obstacles, placedDimensions) {
+  const touchesLabel = (tick) =>
+    placedDimensions.some(({ label }) => computeSegmentDistance(tick, label.axis) < label.radiusPt);
+  return shapes.every(({ axis, radiusPt }) => obstacles.isShapeClear(axis, radiusPt)) && !ticks.some(touchesLabel);
 }
 
 function sortLongestFirst(edges) {
@@ -89,7 +96,7 @@ function createEdgeLabel(edge, text) {
 
 function createLabelDimension(line, text) {
   const label = createEdgeLabel(line, text);
-  return { label, lines: [], shapes: [label] };
+  return { label, lines: [], ticks: [], shapes: [label] };
 }
 
 /** A line that is broken around its label, with an oblique tick at each end. */
@@ -105,7 +112,11 @@ function createLineDimension(line, text) {
   const axis = resizeSegment(line, computeLength(line) - 2 * LINE_END_INSET_PT);
   return {
     label,
-    lines: [{ start: line.start, end: gap.start }, { start: gap.end, end: line.end }, ...ticks],
+    lines: [
+      { start: line.start, end: gap.start },
+      { start: gap.end, end: line.end },
+    ],
+    ticks,
     shapes: [label, { axis, radiusPt: LINE_RADIUS_PT }],
   };
 }
