@@ -1,12 +1,13 @@
 import { listPolygonEdges } from "../../src/core/geometry/polygon";
 import { createCamera, projectPolygon, projectSegment } from "../../src/core/geometry/projection";
-import { computeCentroid, computeDistance, translatePoint } from "../../src/core/geometry/vector";
+import { computeCentroid, computeDistance, interpolatePoints, translatePoint } from "../../src/core/geometry/vector";
 import { createPose } from "../ar/createPose";
 import { SCAN_POSITION } from "./scanProgress";
 import { L_SHAPED_ROOM } from "./simulatedRooms";
 
 const WALL_COLORS = ["#9DA79F", "#B5AFA4", "#8F8A82", "#A9A398", "#B9B3A8", "#A39D93"];
 const OPENING_COLORS = { window: "#BFDDF5", door: "#7A5A3C" };
+const TRIM_COLOR = "#D9D5CE";
 const PLANK_WIDTH_M = 0.2;
 const PLANK_COUNT = 23;
 const MODEL_CENTER = { x: 2.4, y: 0.8, z: 2.2 };
@@ -38,18 +39,24 @@ function createPlankFace(index) {
   return { color: `hsl(30 34% ${41 + ((index * 7) % 5)}%)`, points: listFloorPoints(corners) };
 }
 
+function createOpeningFaces(opening) {
+  const framePoints = listSurfacePoints(opening);
+  const center = computeCentroid(framePoints);
+  return [
+    { color: TRIM_COLOR, points: framePoints },
+    { color: OPENING_COLORS[opening.kind], points: framePoints.map((point) => interpolatePoints(center, point, 0.9)) },
+  ];
+}
+
 // Back to front. No wall hides another from SCAN_POSITION.
 const ROOM_FACES = [
   { color: "#5E432B", points: listFloorPoints(L_SHAPED_ROOM.floorCorners) },
   ...Array.from({ length: PLANK_COUNT }, (_, index) => createPlankFace(index)),
   ...L_SHAPED_ROOM.walls.flatMap((wall, index) => [
     { color: WALL_COLORS[index], points: listSurfacePoints(wall) },
-    { color: "#D9D5CE", points: listSurfacePoints({ ...wall, heightM: 0.09 }) },
+    { color: TRIM_COLOR, points: listSurfacePoints({ ...wall, heightM: 0.09 }) },
   ]),
-  ...L_SHAPED_ROOM.openings.map((opening) => ({
-    color: OPENING_COLORS[opening.kind],
-    points: listSurfacePoints(opening),
-  })),
+  ...L_SHAPED_ROOM.openings.flatMap(createOpeningFaces),
 ];
 
 /** Draws what RoomPlan's view shows: the camera image, the outlines of the detected surfaces, and a small model. */

@@ -6,9 +6,9 @@ export const SCAN_POSITION = { x: 1.5, y: 1.4, z: 2 };
 
 const FULL_TURN_RAD = 2 * Math.PI;
 const START_YAW_RAD = computeYaw([0, 0]);
-// Past a full turn, the camera comes to rest facing the far end of the room.
-const TOTAL_TURN_RAD = FULL_TURN_RAD + 1.75;
-const TURN_DURATION_MS = 9000;
+// Past a full turn, the camera comes to rest facing the first corner and the window.
+const TOTAL_TURN_RAD = FULL_TURN_RAD + 0.4;
+const TURN_DURATION_MS = 6500;
 
 /** Returns the camera's `yawRad` and the detected fraction of each wall of `room`, `elapsedMs` into a scan. */
 export function computeScanProgress(room, elapsedMs) {

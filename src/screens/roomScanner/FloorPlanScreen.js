@@ -22,7 +22,7 @@ const STAT_COUNT = 3;
 /** By the plan's `areaSource`. */
 const OPEN_ROOM_MESSAGES = {
   floorOutline: "Some walls weren't found. The dashed edges and the area are estimates.",
-  closedRooms: "Only the shaded rooms are closed and measured. Scan more of the room to include the rest.",
+  closedRooms: "Only the shaded part is measured. Scan more of the room to include the rest.",
   none: "These walls don't enclose a floor yet. Scan more of the room to get its area.",
 };
 
@@ -54,8 +54,6 @@ export function FloorPlanScreen({ plan, onScanAgain }) {
       action={{ icon: "share-outline", label: "Share as image", onPress: sharePlan }}
       footer={footer}
     >
-      {!plan.isClosed && <Notice message={OPEN_ROOM_MESSAGES[plan.areaSource]} />}
-      <PlanCard plan={plan} isEnlarged={isEnlarged} />
       <View className="flex-row items-center gap-2.5">
         <UnitSystemControl className="flex-1" />
         <IconButton
@@ -64,6 +62,8 @@ export function FloorPlanScreen({ plan, onScanAgain }) {
           onPress={() => setIsEnlarged(!isEnlarged)}
         />
       </View>
+      {!plan.isClosed && <Notice message={OPEN_ROOM_MESSAGES[plan.areaSource]} />}
+      <PlanCard plan={plan} isEnlarged={isEnlarged} />
       <PlanFigures {...draft} />
       <UnsavedResultGuard hasUnsavedResult={!isSaved} />
       {isConfirmingRescan && (

@@ -15,6 +15,11 @@ export function PlanDrawing({ layout, theme: { colors, accent } }) {
       {/* The layout's y axis points up, and SVG's points down. */}
       <G transform={`translate(0 ${heightPt}) scale(1 -1)`} fill="none" strokeWidth={SYMBOL_LINE_WIDTH_PT}>
         <Path d={formatPolylines(layout.floors)} fill={accent.tint} />
+        <Path
+          d={formatSegments(layout.dimensions.flatMap(({ lines }) => lines))}
+          stroke={colors.secondary}
+          strokeWidth={0.8}
+        />
         <Path d={formatSegments(layout.missingEdges)} stroke={colors.warning} strokeWidth={2} strokeDasharray="6 5" />
         <Path d={formatSegments(layout.passages)} stroke={accent.line} strokeDasharray="2 3" />
         <Path d={doorPath} stroke={accent.line} />
@@ -22,11 +27,6 @@ export function PlanDrawing({ layout, theme: { colors, accent } }) {
         <Path d={windowPath} stroke={accent.line} strokeWidth={wallThicknessPt} />
         <Path d={windowPath} stroke={colors.surface} strokeWidth={wallThicknessPt - 2} />
         <Path d={windowPath} stroke={accent.line} strokeWidth={0.6} />
-        <Path
-          d={formatSegments(layout.dimensions.flatMap(({ lines }) => lines))}
-          stroke={colors.secondary}
-          strokeWidth={0.8}
-        />
       </G>
       {layout.dimensions.map(({ label, isEstimate }, index) => (
         <PlanLabel
@@ -54,7 +54,7 @@ function PlanLabel({ label: { text, center, angleDeg, fontSizePt }, canvasHeight
   // Half of Inter's cap height, which centers digits on the anchor.
   const baselineOffsetPt = 0.36 * fontSizePt;
   return (
-    <G transform={`translate(${center.x} ${canvasHeightPt - center.y}) rotate(${-angleDeg.toFixed(2)})`}>
+    <G transform={`translate(${center.x} ${canvasHeightPt - center.y}) rotate(${(-angleDeg).toFixed(2)})`}>
       <SvgText y={baselineOffsetPt} fontSize={fontSizePt} textAnchor="middle" {...textProps}>
         {text}
       </SvgText>

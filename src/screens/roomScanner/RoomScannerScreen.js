@@ -7,7 +7,7 @@ const PROBLEM_STATES = {
   tooFewWalls: {
     icon: "roomScanner",
     title: "Too few walls for a plan",
-    message: "A plan needs at least three walls. Walk around the room until each wall is outlined, then tap Finish.",
+    message: "A plan needs at least three walls. Keep scanning until each one is outlined.",
   },
   interrupted: {
     icon: "pause-circle-outline",

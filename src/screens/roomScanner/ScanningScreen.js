@@ -11,8 +11,8 @@ import { useRoomScan } from "./useRoomScan";
 
 // RoomPlan reports no walls until the end, so the time spent scanning stands for progress.
 const PROGRESS_DELAY_MS = 4000;
-// RoomPlan draws its model of the room at the bottom of its view, so the view ends behind the top of the panel.
-const PANEL_CLEARANCE_PT = 88;
+// RoomPlan draws its model of the room at the bottom of its view, so the view ends above the panel.
+const PANEL_CLEARANCE_PT = 134;
 
 const STATUS_CHIPS = {
   starting: { label: "Starting the camera" },

@@ -11,6 +11,7 @@ import { PlanDrawing } from "./PlanDrawing";
 const PRINT_THEME = createTheme("light", "measurement");
 const IMAGE_SIZE_PT = 400;
 const DETAILED_IMAGE_SIZE_PT = 540;
+const IMAGE_PADDING_PT = 10;
 
 /** Returns `renderPlanImage(values)`, which resolves to a temporary JPEG of `plan`, above the optional `values`. */
 export function usePlanImage(plan) {
@@ -22,12 +23,12 @@ export function usePlanImage(plan) {
     const standardLayout = createLayout(IMAGE_SIZE_PT);
     const layout = standardLayout.hasUnlabelledWalls ? createLayout(DETAILED_IMAGE_SIZE_PT) : standardLayout;
     const content = (
-      <View style={{ backgroundColor: PRINT_THEME.colors.surface }}>
+      <View style={{ padding: IMAGE_PADDING_PT, backgroundColor: PRINT_THEME.colors.surface }}>
         <PlanDrawing layout={layout} theme={PRINT_THEME} />
         {values && <TitleBlock values={values} formatOptions={formatOptions} />}
       </View>
     );
-    return renderImage({ width: layout.widthPt, content });
+    return renderImage({ width: layout.widthPt + 2 * IMAGE_PADDING_PT, content });
   };
 }
 
