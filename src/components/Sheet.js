@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { use, useEffect, useRef } from "react";
+import { use, useEffect, useId, useRef } from "react";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { AccentContext } from "../hooks/useTheme";
 import { IconButton } from "./IconButton";
@@ -16,6 +16,8 @@ export function Sheet({ title, header, isLocked = false, onClose, children }) {
   const surfaceRef = useRef(null);
   const isOpenRef = useRef(true);
   const group = use(AccentContext);
+  // The portal host renders all open sheets as one array.
+  const portalKey = useId();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -45,7 +47,7 @@ export function Sheet({ title, header, isLocked = false, onClose, children }) {
 
   return (
     <Portal handleOnUnmount={handleUnmount}>
-      <SheetSurface ref={surfaceRef} isLocked={isLocked} onClose={handleClose}>
+      <SheetSurface key={portalKey} ref={surfaceRef} isLocked={isLocked} onClose={handleClose}>
         <AccentContext value={group}>
           <View className="flex-row items-center gap-3">
             {header ?? (
