@@ -1,16 +1,18 @@
 import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 import { usePhotoOutput } from "react-native-vision-camera";
+import { resolveWithTimeout } from "../../utils/timing";
 import { CameraSession } from "./CameraSession";
 import { readPhotoExposure } from "./photos";
 
 const POLL_INTERVALS_MS = { live: 250, photo: 1000 };
+const READ_TIMEOUT_MS = 5000;
 const PHOTO_OUTPUT_OPTIONS = { targetResolution: { width: 480, height: 640 }, containerFormat: "jpeg", quality: 0.2 };
 
 /** Emits the result of the async `readValues` while the camera runs. A read starts only after the previous one ends. */
 function useExposurePolling(source, readValues, { onExposureReading, ref }) {
   const readExposure = useEffectEvent(async () => {
-    const values = await readValues().catch(() => null);
+    const values = await resolveWithTimeout(readValues(), READ_TIMEOUT_MS, null).catch(() => null);
     return values && Object.values(values).every((value) => value > 0) ? { ...values, source } : null;
   });
 

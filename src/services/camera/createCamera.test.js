@@ -307,6 +307,16 @@ describe("exposure", () => {
     expect(readings.at(-1)).toBeNull();
   });
 
+  test("is null when a photo never arrives", async () => {
+    visionCamera.controller.iso = 0;
+    visionCamera.photoOutput.capturePhoto.mockReturnValue(new Promise(() => {}));
+    const { readings } = await startCamera({ captureMode: "exposure" });
+
+    await advanceTime(6000);
+
+    expect(readings.at(-1)).toBeNull();
+  });
+
   test("is not read before the start or after the unmount", async () => {
     const { readings } = await mountCamera({ captureMode: "exposure" });
     await advanceTime(2000);

@@ -3,7 +3,7 @@ import { saveStill } from "./saveStill";
 // The system plays the shutter sound regardless where the law requires it.
 const CAPTURE_SETTINGS = { flashMode: "off", enableShutterSound: false };
 
-/** Resolves to the result of `readPhoto`. Android stops capturing while an earlier photo is not disposed. */
+/** Resolves to the result of `readPhoto`. A photo holds one of the camera's buffers until it is disposed. */
 async function capturePhoto(photoOutput, readPhoto) {
   const photo = await photoOutput.capturePhoto(CAPTURE_SETTINGS, {});
   try {
