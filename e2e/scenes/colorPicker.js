@@ -23,8 +23,8 @@ export const SCENES = [
       await waitForText(page, "Matched to your white card");
       await capture("white");
       await pressButton(page, "Freeze");
-      await waitForText(page, "Frozen");
-      await dragFromCenter(page, { x: 0.2, y: 0.05 });
+      await waitForText(page, "Drag or tap to move the ring");
+      await dragFromCenter(page, { x: 0.15, y: 0.12 });
       await capture("frozen");
       await pressButton(page, "Save");
       await capture("save-sheet");

@@ -18,7 +18,7 @@ export function ColorPickerPanel({ picker }) {
           <PanelButton
             icon="flashlight-outline"
             label="Torch"
-            className="flex-1"
+            className="grow"
             isOn={picker.isTorchOn}
             isDisabled={!isReady || isFrozen || !camera.features.hasTorch}
             onPress={picker.toggleTorch}
@@ -27,7 +27,7 @@ export function ColorPickerPanel({ picker }) {
             icon="contrast-outline"
             label="White"
             aria-label="White card"
-            className="flex-1"
+            className="grow"
             isOn={white.color !== null}
             isDisabled={!isReady}
             onPress={white.color ? white.clearReference : white.setReference}

@@ -41,7 +41,7 @@ export function ColorPickerScreen() {
 
 function listStatusChips({ camera, still, white }) {
   return [
-    still && { icon: "move", label: "Frozen. Drag or tap to move the ring" },
+    still && { icon: "move", label: "Drag or tap to move the ring" },
     !still && camera.status === "starting" && { label: "Starting the camera" },
     !still && camera.features?.hasTorch === false && { icon: "flash-off-outline", label: "This camera has no torch" },
     white.isLocking && { label: "Hold still on the white card" },

@@ -53,15 +53,12 @@ function ValueField({ label, text }) {
           </Text>
           <Icon name="copy-outline" size={14} tone="muted" />
         </View>
-        <Text
-          isNumeric
-          variant={isCompact ? "caption" : "body"}
+        <Readout
+          number={text ?? MISSING_VALUE_TEXT}
+          size={isCompact ? 13 : 16}
           weight="semibold"
-          numberOfLines={1}
           adjustsFontSizeToFit
-        >
-          {text ?? MISSING_VALUE_TEXT}
-        </Text>
+        />
       </View>
     </CopyButton>
   );
