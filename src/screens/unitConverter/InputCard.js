@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { Pressable, StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
+import { isIncompleteNumber } from "../../core/units/isIncompleteNumber";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { useTheme } from "../../hooks/useTheme";
@@ -13,9 +14,6 @@ import { useValueSize } from "./useValueSize";
 const PLACEHOLDER = "0";
 const INPUT_STYLE = [StyleSheet.absoluteFill, { padding: 0, outlineStyle: "solid", outlineWidth: 0 }];
 
-// The start of a valid number, such as "-", "3/", "2e", "4:3" or the "1 3" of "1 3/4".
-const INCOMPLETE_NUMBER_PATTERN = /^[-+−]?([.,]?|[\d .,-]*\d(\/\d?|:\d?|e[-+]?|-)|\d+[ -]\d{1,2})$/i;
-
 export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUnit }) {
   const { colors, accent } = useTheme();
   const inputRef = useRef(null);
@@ -25,7 +23,7 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
   const size = useValueSize({ number, unit: unit.symbol });
   const numberStyle = { fontFamily: FONT_FAMILIES.bold, fontSize: size, letterSpacing: -size * 0.03 };
   const lineStyle = { lineHeight: Math.round(size * 1.2) };
-  const visibleError = isFocused && INCOMPLETE_NUMBER_PATTERN.test(text) ? undefined : error;
+  const visibleError = isFocused && isIncompleteNumber(text) ? undefined : error;
   const validBorderColor = isFocused ? accent.line : colors.surface;
   useAnnouncement(visibleError);
 
@@ -36,7 +34,7 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
 
   return (
     <View
-      className={clsx("rounded-card border-2 bg-surface pl-3.5 pr-0.5", !isCompact && "pb-3")}
+      className="rounded-card border-2 bg-surface pb-3 pl-3.5 pr-0.5"
       style={{ borderColor: visibleError ? colors.danger : validBorderColor }}
     >
       <UnitButton label="From" unit={unit} onPress={onPressUnit} />
@@ -73,6 +71,7 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
             enterKeyHint="done"
             autoCapitalize="none"
             autoCorrect={false}
+            spellCheck={false}
             // Android would also select the text at the next layout, in the middle of typing.
             selectTextOnFocus={!isFocused}
             allowFontScaling={false}
@@ -95,7 +94,7 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
         )}
       </View>
       {visibleError ? (
-        <Text role="alert" variant="caption" weight="medium" tone="danger" className="pb-1.5 pr-24">
+        <Text role="alert" variant="caption" weight="medium" tone="danger" className="pr-24">
           {visibleError}
         </Text>
       ) : null}

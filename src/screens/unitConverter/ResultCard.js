@@ -19,7 +19,7 @@ import { UnitButton } from "./UnitButton";
 import { useDecimalSeparator } from "./useDecimalSeparator";
 import { useValueSize } from "./useValueSize";
 
-/** `output` is undefined while there is no result. The card keeps its height, so typing moves nothing below it. */
+/** `output` is undefined while there is no result. The card is equally tall with and without one. */
 export function ResultCard({ unit, output, onCopy, onPressUnit }) {
   const isCompact = useIsCompact();
   return (
@@ -27,7 +27,7 @@ export function ResultCard({ unit, output, onCopy, onPressUnit }) {
       <UnitButton label="To" unit={unit} onPress={onPressUnit} />
       {output === undefined ? (
         <Text tone="secondary" className="pt-4">
-          Type a number to see the result
+          The result appears here
         </Text>
       ) : (
         <ResultButton unit={unit} output={output} onCopy={onCopy} />

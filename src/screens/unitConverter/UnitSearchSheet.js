@@ -40,7 +40,7 @@ function SearchResults({ units, ...listProps }) {
       <View className="items-center gap-1 px-4 py-8">
         <Text variant="heading">No matching units</Text>
         <Text tone="secondary" className="text-center">
-          Try a name or symbol, like “cup” or “psi”.
+          Try a name or symbol, like “psi”.
         </Text>
       </View>
     );
