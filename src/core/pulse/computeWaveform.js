@@ -5,7 +5,7 @@ import { isolatePulseBand } from "./filters.js";
 import { resampleChannel, SIGNAL_INTERVAL_MS, SIGNAL_RATE_HZ } from "./resampleChannel.js";
 
 export const WAVEFORM_DURATION_MS = 5000;
-export const WAVEFORM_RANGE = [-2, 2.4];
+export const WAVEFORM_RANGE = [-2, 2.7];
 
 const CLIPPED_RED_LEVEL = 253;
 // The filters need this much signal before the first displayed point.
