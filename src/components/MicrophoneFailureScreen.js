@@ -3,7 +3,7 @@ import { ToolStateScreen } from "./ToolStateScreen";
 const STATES_BY_FAILURE = {
   interrupted: {
     icon: "call-outline",
-    title: "The microphone is in use",
+    title: "Microphone in use",
     message: "A call or another app has taken the microphone. Listening continues as soon as it is free.",
   },
   silent: {

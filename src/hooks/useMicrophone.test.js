@@ -31,7 +31,7 @@ describe.each([
 
     await act(async () => services.audio.setInterrupted(true));
     await advanceTime(5000);
-    expect(screen.getByText("The microphone is in use")).toBeOnTheScreen();
+    expect(screen.getByText("Microphone in use")).toBeOnTheScreen();
     expect(screen.queryByTestId("readout")).not.toBeOnTheScreen();
 
     await act(async () => services.audio.setInterrupted(false));

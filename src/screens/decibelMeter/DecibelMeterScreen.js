@@ -1,13 +1,23 @@
 import { Button } from "../../components/Button";
 import { MicrophoneFailureScreen } from "../../components/MicrophoneFailureScreen";
 import { ToolScreen } from "../../components/ToolScreen";
+import { UnsavedResultGuard } from "../../components/UnsavedResultGuard";
 import { LevelGauge } from "./LevelGauge";
-import { MeterSettingsRow } from "./MeterSettingsRow";
+import { MeterSettingsButton } from "./MeterSettingsButton";
 import { SessionOverview } from "./SessionOverview";
 import { useDecibelMeter } from "./useDecibelMeter";
 
 export function DecibelMeterScreen() {
-  const { microphone, sessionStore, unit, hasReading, resetSession, saveSession } = useDecibelMeter();
+  const { hasUnsavedResult, ...meter } = useDecibelMeter();
+  return (
+    <>
+      <MeterView {...meter} />
+      <UnsavedResultGuard hasUnsavedResult={hasUnsavedResult} />
+    </>
+  );
+}
+
+function MeterView({ microphone, sessionStore, unit, hasReading, resetSession, saveSession }) {
   const saveAction = { label: "Save session", onPress: saveSession };
 
   if (microphone.failure) {
@@ -32,7 +42,7 @@ export function DecibelMeterScreen() {
     <ToolScreen footer={footer}>
       <LevelGauge sessionStore={sessionStore} unit={unit} isLive={microphone.isLive} />
       <SessionOverview sessionStore={sessionStore} />
-      <MeterSettingsRow sessionStore={sessionStore} />
+      <MeterSettingsButton sessionStore={sessionStore} />
     </ToolScreen>
   );
 }

@@ -1,13 +1,9 @@
-import { useState } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
-import { Button } from "../../components/Button";
+import { CalibrationCard } from "../../components/CalibrationCard";
 import { Card } from "../../components/Card";
-import { IconButton } from "../../components/IconButton";
 import { Readout } from "../../components/Readout";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Sheet } from "../../components/Sheet";
-import { SliderRow } from "../../components/SliderRow";
 import { Text } from "../../components/Text";
 import { formatAdjustment, formatLevel, getLevelUnit } from "../../core/audio/formatSound";
 import { WEIGHTINGS } from "../../core/audio/weightingFilter";
@@ -27,7 +23,7 @@ export function MeterSettingsSheet({ sessionStore, onClose }) {
     <Sheet title="Meter settings" onClose={onClose}>
       <Text tone="secondary">A change starts a new session.</Text>
       <WeightingCard />
-      <CalibrationCard sessionStore={sessionStore} />
+      <SoundCalibrationCard sessionStore={sessionStore} />
     </Sheet>
   );
 }
@@ -50,56 +46,21 @@ function WeightingCard() {
   );
 }
 
-function CalibrationCard({ sessionStore }) {
+function SoundCalibrationCard({ sessionStore }) {
   const storedDb = useSettings((settings) => settings.soundAdjustmentDb);
   const updateSettings = useUpdateSettings();
-  const [draggedDb, setDraggedDb] = useState(null);
-  const adjustmentDb = draggedDb ?? storedDb;
-
-  async function storeAdjustment(soundAdjustmentDb) {
-    await updateSettings({ soundAdjustmentDb });
-    setDraggedDb(null);
-  }
-
   return (
-    <Card title="Calibration">
-      <Text variant="caption" tone="secondary">
-        In steady noise, hold the phone beside a meter you trust and adjust until they agree.
-      </Text>
-      <View className="flex-row items-center justify-between pt-1">
-        <IconButton
-          icon="remove"
-          label="Lower the reading"
-          variant="accent"
-          isDisabled={storedDb <= -MAX_SOUND_ADJUSTMENT_DB}
-          onPress={() => storeAdjustment(storedDb - ADJUSTMENT_STEP_DB)}
-        />
+    <CalibrationCard
+      hint="In steady noise, hold the phone beside a meter you trust and adjust until they agree."
+      value={storedDb}
+      limit={MAX_SOUND_ADJUSTMENT_DB}
+      step={ADJUSTMENT_STEP_DB}
+      formatAdjustment={formatAdjustment}
+      renderReading={(adjustmentDb) => (
         <LiveLevel sessionStore={sessionStore} previewOffsetDb={adjustmentDb - storedDb} />
-        <IconButton
-          icon="add"
-          label="Raise the reading"
-          variant="accent"
-          isDisabled={storedDb >= MAX_SOUND_ADJUSTMENT_DB}
-          onPress={() => storeAdjustment(storedDb + ADJUSTMENT_STEP_DB)}
-        />
-      </View>
-      <SliderRow
-        label="Adjust"
-        valueText={formatAdjustment(adjustmentDb)}
-        value={storedDb}
-        minimumValue={-MAX_SOUND_ADJUSTMENT_DB}
-        maximumValue={MAX_SOUND_ADJUSTMENT_DB}
-        step={ADJUSTMENT_STEP_DB}
-        onValueChange={setDraggedDb}
-        onSlidingComplete={storeAdjustment}
-      />
-      <Button
-        label="Reset calibration"
-        variant="tinted"
-        isDisabled={storedDb === 0}
-        onPress={() => storeAdjustment(0)}
-      />
-    </Card>
+      )}
+      onChange={(soundAdjustmentDb) => updateSettings({ soundAdjustmentDb })}
+    />
   );
 }
 

@@ -8,6 +8,9 @@ import { useSaveRecord } from "../../hooks/useSaveRecord";
 import { useServices } from "../../hooks/useServices";
 import { useSettings } from "../../hooks/useSettings";
 
+// Leaving asks first only when repeating the measurement would take at least this long.
+const MIN_GUARDED_DURATION_MS = 5 * 60 * 1000;
+
 const EMPTY_STATE = {
   reading: null,
   elapsedMs: 0,
@@ -15,6 +18,7 @@ const EMPTY_STATE = {
   recentSamples: [],
   isOverloaded: false,
   wasOverloaded: false,
+  savedMs: 0,
 };
 
 /**
@@ -28,6 +32,10 @@ export function useDecibelMeter() {
   const adjustmentDb = useSettings((settings) => settings.soundAdjustmentDb);
   const [sessionStore] = useState(() => createStore(() => EMPTY_STATE));
   const hasReading = useStore(sessionStore, ({ reading }) => reading !== null);
+  const hasUnsavedResult = useStore(
+    sessionStore,
+    ({ measuredMs, savedMs }) => measuredMs - savedMs >= MIN_GUARDED_DURATION_MS,
+  );
   const sessionRef = useRef(null);
 
   const microphone = useMicrophone((buffer) => {
@@ -50,8 +58,13 @@ export function useDecibelMeter() {
 
   function saveSession() {
     const samples = sessionRef.current.getSamples();
-    openSaveSheet(createSessionFields(sessionStore.getState(), { samples, weighting, adjustmentDb }));
+    const state = sessionStore.getState();
+    openSaveSheet({
+      ...createSessionFields(state, { samples, weighting, adjustmentDb }),
+      onSaved: () => sessionStore.setState({ savedMs: state.measuredMs }),
+    });
   }
 
-  return { microphone, sessionStore, unit: getLevelUnit(weighting), hasReading, resetSession, saveSession };
+  const unit = getLevelUnit(weighting);
+  return { microphone, sessionStore, unit, hasReading, hasUnsavedResult, resetSession, saveSession };
 }

@@ -32,11 +32,11 @@ export function ToneReadout({ analysisStore, isPaused }) {
         </View>
         <NoteCard frequencyHz={tone?.peakHz} />
       </View>
-      <View accessible className="flex-row items-center justify-between gap-3 rounded-button bg-surface px-4 py-2.5">
-        <Text variant="caption" tone="secondary" numberOfLines={1} className="shrink">
+      <View accessible className="rounded-card bg-surface px-4 py-2.5">
+        <Text variant="overline" tone="secondary">
           {tone ? "Fundamental" : "No clear tone"}
         </Text>
-        <Text isNumeric variant="caption" weight="semibold" numberOfLines={1}>
+        <Text isNumeric weight="semibold" numberOfLines={1}>
           {tone ? describeFundamental(tone) : "Play or hum a note"}
         </Text>
       </View>
