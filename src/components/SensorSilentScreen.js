@@ -11,8 +11,11 @@ const MESSAGES_BY_KIND = {
   light: "The light sensor isn't sending readings. Uncover the top of the screen and try again.",
 };
 
-/** The state for a SensorKind whose stream has gone silent. It stays during a retry, so no stale reading reappears. */
-export function SensorSilentScreen({ kind, onRetry }) {
+/**
+ * The state for a SensorKind whose stream has gone silent. It stays during a retry, so no stale reading reappears.
+ * `extraActions` are Button props for what the tool can do without the sensor.
+ */
+export function SensorSilentScreen({ kind, onRetry, extraActions = [] }) {
   const [isRetrying, setIsRetrying] = useState(false);
 
   useEffect(() => {
@@ -31,7 +34,7 @@ export function SensorSilentScreen({ kind, onRetry }) {
       icon="pulse-outline"
       title="No signal from the sensor"
       message={MESSAGES_BY_KIND[kind]}
-      actions={[{ label: "Retry", isBusy: isRetrying, onPress: handleRetry }]}
+      actions={[{ label: "Retry", isBusy: isRetrying, onPress: handleRetry }, ...extraActions]}
     />
   );
 }

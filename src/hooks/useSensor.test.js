@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { advanceTime, setAppState } from "../../test/clock";
 import { createFakeServices } from "../../test/createFakeServices";
 import { openTool, pressButton } from "../../test/renderApp";
+import { streamSensorValue } from "../../test/sensorActions";
 import { runBarometerFlow } from "../../test/toolFlows/barometer";
 import { runLevelFlow } from "../../test/toolFlows/level";
 import { runMetalDetectorFlow } from "../../test/toolFlows/metalDetector";
@@ -89,4 +90,16 @@ describe("a silent stream", () => {
 
     expect(screen.queryByTestId("readout")).toBeNull();
   });
+});
+
+test("a light sensor that reports no change is not silent", async () => {
+  const services = createFakeServices();
+  services.sensors.availability.light = true;
+  await openTool("Light meter", services);
+  await streamSensorValue(services, "light", 810);
+
+  services.sensors.setValue("light", null);
+  await advanceTime(6000);
+
+  expect(screen.getByTestId("readout")).toHaveTextContent(/810/);
 });

@@ -10,7 +10,7 @@ test.each([
   [1013.25, 1008.25, -41.7],
   // The standard atmosphere at 2,000 m and 1,000 m.
   [794.952, 898.746, 1000],
-])("%d hPa is relative to %d hPa at %d m", (pressureHpa, zeroPressureHpa, expectedAltitudeM) => {
+])("%d hPa with a zero at %d hPa is an altitude of %d m", (pressureHpa, zeroPressureHpa, expectedAltitudeM) => {
   expect(computeRelativeAltitude(pressureHpa, zeroPressureHpa)).toBeCloseTo(expectedAltitudeM, 1);
 });
 

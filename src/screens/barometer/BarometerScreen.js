@@ -4,6 +4,7 @@ import { Notice } from "../../components/Notice";
 import { SensorSilentScreen } from "../../components/SensorSilentScreen";
 import { StateView } from "../../components/StateView";
 import { ToolScreen } from "../../components/ToolScreen";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { useSaveRecord } from "../../hooks/useSaveRecord";
 import { useSettings } from "../../hooks/useSettings";
 import { BarometerChart } from "./BarometerChart";
@@ -17,6 +18,7 @@ export function BarometerScreen() {
   const { isSilent, restartSensor, reading, hasWriteFailed, setZero, setElevation } = useBarometer();
   const [isEditingElevation, setIsEditingElevation] = useState(false);
   const unitSystem = useSettings((settings) => settings.unitSystem);
+  const isCompact = useIsCompact();
   const openSaveSheet = useSaveRecord();
 
   if (isSilent) return <SensorSilentScreen kind="barometer" onRetry={restartSensor} />;
@@ -42,8 +44,10 @@ export function BarometerScreen() {
     <ToolScreen footer={footer}>
       <WeatherSummary reading={reading} onEditElevation={handleEditElevation} />
       {hasWriteFailed && <Notice message="The pressure history couldn't be saved. Check that storage isn't full." />}
-      <BarometerChart reading={reading} />
+      {!isCompact && <BarometerChart reading={reading} />}
       <BarometerRows reading={reading} onEditElevation={handleEditElevation} />
+      {/* On a short screen, the altitude stays in view and the chart scrolls. */}
+      {isCompact && <BarometerChart reading={reading} />}
       {isEditingElevation && (
         <ElevationSheet
           elevationM={reading.elevationM}

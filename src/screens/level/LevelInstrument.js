@@ -30,9 +30,11 @@ export function LevelInstrument({ levelStore, isHeld, width, height }) {
   const isSurface = reading.orientation === "surface";
   const hasDial = isSurface || height >= MIN_HORIZON_HEIGHT_PT;
   const color = reading.isLevel ? STATUS_COLORS.success : accent.line;
+  const rise = formatRiseParts(reading.slope, formatOptions.unitSystem);
   const statItems = [
     ...listLevelValues(reading).map((item) => ({ label: item.label, ...formatValueParts(item, formatOptions) })),
-    { label: "Rise", ...formatRiseParts(reading.slope, formatOptions.unitSystem) },
+    // The unit is the label, because it does not fit beside the number on a narrow phone.
+    { label: rise.unit, number: rise.number },
   ];
 
   return (

@@ -32,7 +32,7 @@ test("shows the rise in inches per foot in imperial", async () => {
 
   await streamGravity(services, createEdgeGravity(1.193));
 
-  expect(screen.getByLabelText("Rise 0.25 in/ft")).toBeOnTheScreen();
+  expect(screen.getByLabelText("in/ft 0.25")).toBeOnTheScreen();
 });
 
 test("vibrates once while the angle wavers around 0.5°", async () => {
