@@ -31,7 +31,7 @@ const LAYERS = {
   door: { name: "DOORS", color: Colors.Green },
   window: { name: "WINDOWS", color: Colors.Cyan },
   opening: { name: "OPENINGS", color: Colors.Magenta },
-  outline: { name: "OUTLINE", color: Colors.Blue },
+  outline: { name: "OUTLINE", color: Colors.White },
   estimatedOutline: { name: "ESTIMATED_OUTLINE", color: Colors.Red, lineType: "DASHED" },
   length: { name: "LENGTHS", color: Colors.White },
   name: { name: "NAMES", color: Colors.White },
@@ -89,10 +89,12 @@ function addGeometry({ writer, unitsPerMeter }, plan) {
   plan.openings.forEach((opening) => addLine(opening, LAYERS[opening.kind]));
 }
 
-function addLengths(drawing, { walls, outlines }, center, heightM) {
+function addLengths(drawing, { walls, outlines }, center, maxHeightM) {
   for (const edge of walls.length > 0 ? walls : outlines.flatMap(listOutlineSegments)) {
     const side = findOuterSide(edge, { outlines, center }, SIDE_PROBE_DISTANCE_M);
     const lengthText = formatValue({ value: computeLength(edge), unit: "m" }, drawing.formatOptions);
+    // A character is narrower than it is high, so the text fits along its edge.
+    const heightM = Math.min(maxHeightM, computeLength(edge) / lengthText.length);
     addText(drawing, {
       // CAD programs write feet and inches with ASCII quotes.
       text: lengthText.replace("′", "'").replace("″", '"'),
@@ -126,12 +128,13 @@ function addText({ writer, unitsPerMeter }, { text, center, heightM, angleDeg = 
 
 /**
  * A line break would end the group value. In a TEXT entity, "%%d", "^J", "\U+00B0" and "\M+18140" are character
- * codes; "%%%", "^ " and "\U+005C" are the literal percent sign, caret and backslash.
+ * codes; "^ " and "\U+005C" are the literal caret and backslash. Not every reader knows the "%%%" escape, so
+ * consecutive percent signs are separated instead.
  */
 function escapeText(text) {
   return text
     .replace(/[\u0000-\u001f\u007f\u0085\u2028\u2029]+/g, " ")
-    .replace(/%{2,}/g, (percentSigns) => "%%%".repeat(percentSigns.length))
+    .replace(/%(?=%)/g, "% ")
     .replace(/\^/g, "^ ")
     .replace(/\\(?=[UM]\+)/gi, "\\U+005C");
 }

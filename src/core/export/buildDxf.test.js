@@ -1,5 +1,5 @@
-import DxfParser from "dxf-parser";
-import fc from "fast-check";
+import Parser from "dxf-parser";
+import * as fc from "fast-check";
 import { L_SHAPED_ROOM, limitWallCount } from "../../../dev/roomScanner/simulatedRooms";
 import { createRecord } from "../../../test/records";
 import { buildRoomPlan, listRectangleCorners } from "../../../test/rooms";
@@ -15,7 +15,7 @@ const AREA = createRecord({
 });
 
 function readDrawing(records, unitSystem = "metric") {
-  return new DxfParser().parseSync(buildDxf(records, { unitSystem }));
+  return new Parser().parseSync(buildDxf(records, { unitSystem }));
 }
 
 function listEntities(drawing, layerName) {
@@ -121,7 +121,7 @@ test.each([
   ["Hall\r\n0\nEOF", "Hall 0 EOF"],
   ["Hall\\Porch 50%", "Hall\\Porch 50%"],
   ["\\U+0041", "\\U+005CU+0041"],
-  ["%%d", "%%%%%%d"],
+  ["%%d", "% %d"],
   ["A^J", "A^ J"],
 ])("writes the name %j as the text %j", (name, expectedText) => {
   expect(listTexts(readDrawing([{ ...AREA, name }]), "NAMES")[0]).toBe(expectedText);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createRandom } from "../../../dev/createRandom";
 import { createRoom, createWall, L_SHAPED_ROOM, limitWallCount } from "../../../dev/roomScanner/simulatedRooms";
 import { buildRoomPlan, createRectangularRoom, listRectangleCorners } from "../../../test/rooms";

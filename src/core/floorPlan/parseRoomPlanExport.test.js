@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createRoomPlanExport } from "../../../dev/roomScanner/createRoomPlanExport";
 import { L_SHAPED_ROOM } from "../../../dev/roomScanner/simulatedRooms";
 import { buildFloorPlan } from "./buildFloorPlan";
