@@ -50,6 +50,7 @@ export function createSimulatedRoomScanner(scenario) {
       stopFrames();
       const wallCount = progressStore.getState().wallFractions.filter((fraction) => fraction > 0.5).length;
       await waitForDelay(PROCESSING_DURATION_MS);
+      if (scenario.roomScan === "exportFailed") throw new Error("RoomPlan failed: Export failed");
       return parseRoomPlanExport(JSON.stringify(createRoomPlanExport(limitWallCount(room, wallCount))));
     },
     async stopScan() {

@@ -52,6 +52,7 @@ export const SCENES = [
   createIncompleteScanScene("closet", "Floor area (closed rooms)"),
   createIncompleteScanScene("partial", "Scan more of the room"),
   createIncompleteScanScene("fewWalls", "Too few walls"),
+  createIncompleteScanScene("exportFailed", "Couldn't draw the plan"),
   {
     query: "roomScan=failed",
     async run(page, capture) {

@@ -12,7 +12,7 @@ import { PlanDrawing } from "./PlanDrawing";
 const SCREEN_MARGINS_PT = 32;
 // The height of everything else on the screen, so that the figures show without scrolling.
 const RESERVED_HEIGHT_PT = 524;
-const MIN_HEIGHT_PT = 280;
+const MIN_HEIGHT_PT = 244;
 const ENLARGED_SCALE = 2;
 
 /** The drawing of `plan`. While `isEnlarged`, it scrolls sideways and has room for the lengths of short walls. */

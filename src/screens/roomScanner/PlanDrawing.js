@@ -8,7 +8,6 @@ const SYMBOL_LINE_WIDTH_PT = 1.2;
 export function PlanDrawing({ layout, theme: { colors, accent } }) {
   const { widthPt, heightPt, wallThicknessPt } = layout;
   const windowPath = formatSegments(layout.windows);
-  const doorPath = layout.doorSwings.map(formatDoorSwing).join("") + formatSegments(layout.slidingPanels);
 
   return (
     <Svg width={widthPt} height={heightPt}>
@@ -22,7 +21,8 @@ export function PlanDrawing({ layout, theme: { colors, accent } }) {
         />
         <Path d={formatSegments(layout.missingEdges)} stroke={colors.warning} strokeWidth={2} strokeDasharray="6 5" />
         <Path d={formatSegments(layout.passages)} stroke={accent.line} strokeDasharray="2 3" />
-        <Path d={doorPath} stroke={accent.line} />
+        <Path d={layout.doorSwings.map(formatDoorSwing).join("")} stroke={accent.line} />
+        <Path d={formatSegments(layout.slidingPanels)} stroke={accent.line} strokeWidth={0.4 * wallThicknessPt} />
         <Path d={formatPolylines(layout.wallLines)} stroke={colors.primary} strokeWidth={wallThicknessPt} />
         <Path d={windowPath} stroke={accent.line} strokeWidth={wallThicknessPt} />
         <Path d={windowPath} stroke={colors.surface} strokeWidth={wallThicknessPt - 2} />

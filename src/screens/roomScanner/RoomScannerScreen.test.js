@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { L_SHAPED_ROOM, limitWallCount } from "../../../dev/roomScanner/simulatedRooms";
-import { readStoredRecords } from "../../../test/records";
 import { advanceTime, setAppState } from "../../../test/clock";
+import { readStoredRecords } from "../../../test/records";
 import { finishImageRendering, openTool, pressButton, submitSaveSheet } from "../../../test/renderApp";
 import { runRoomScannerFlow } from "../../../test/toolFlows/roomScanner";
 
