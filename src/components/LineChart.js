@@ -7,7 +7,7 @@ import { useLayoutSize } from "../hooks/useLayoutSize";
 import { useTheme } from "../hooks/useTheme";
 import { FONT_FAMILIES } from "../theme/tokens";
 
-const TICK_COUNT = 3;
+const TICK_SPACING_PT = 50;
 const LABEL_CHARACTER_WIDTH_PT = 7;
 const TIME_AXIS_HEIGHT_PT = 22;
 const INSET_PT = 6;
@@ -37,7 +37,8 @@ function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGa
 
   const valueDomain = [Math.min(valueRange[0], ...values), Math.max(valueRange[1], ...values)];
   const scaleY = scaleLinear(valueDomain, [plotBottom, INSET_PT]);
-  const ticks = timeLabels ? scaleY.nice(TICK_COUNT).ticks(TICK_COUNT) : [];
+  const tickCount = Math.max(1.5, plotBottom / TICK_SPACING_PT);
+  const ticks = timeLabels ? scaleY.nice(tickCount).ticks(tickCount) : [];
   const plotLeft = INSET_PT + LABEL_CHARACTER_WIDTH_PT * Math.max(0, ...ticks.map((tick) => String(tick).length));
   const scaleX = scaleLinear(timeRange, [plotLeft, width - INSET_PT]);
 
