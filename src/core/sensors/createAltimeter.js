@@ -1,3 +1,4 @@
+import { clampValue } from "../math/numbers.js";
 import { computeRelativeAltitude } from "./atmosphere.js";
 import { HISTORY_INTERVAL_MS, isWeatherStep } from "./pressureHistory.js";
 import { computeLowPassWeight } from "./samples.js";
@@ -7,10 +8,13 @@ export const PRESSURE_READING_INTERVAL_MS = 500;
 
 // Smooths Android's noisy samples, and barely delays those of iOS, which arrive filtered and a second apart.
 const TIME_CONSTANT_MS = 250;
+// A larger difference between a sample and the filtered pressure is movement and not noise, so it is not smoothed.
+const MAX_FILTER_LAG_HPA = 0.05;
 
 function filterPressure(filteredSample, { t, v }) {
   const weight = computeLowPassWeight(Math.abs(t - filteredSample.t), TIME_CONSTANT_MS);
-  return { t, v: filteredSample.v + weight * (v - filteredSample.v) };
+  const lagHpa = (1 - weight) * (v - filteredSample.v);
+  return { t, v: v - clampValue(lagHpa, -MAX_FILTER_LAG_HPA, MAX_FILTER_LAG_HPA) };
 }
 
 /** Returns an altimeter for pressure samples in hPa. Its other methods require at least one sample. */
