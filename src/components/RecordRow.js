@@ -22,7 +22,7 @@ export function RecordRow({ record, caption, ...props }) {
         <Text weight="semibold" numberOfLines={2}>
           {record.name}
         </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={1}>
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
           {caption}
         </Text>
       </View>

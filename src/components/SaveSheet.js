@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { formatHeadlineParts } from "../core/records/describeRecord";
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, parseName } from "../core/records/fieldSchemas";
 import { getToolTitle } from "../core/records/toolIds";
@@ -8,19 +8,23 @@ import { useFormatOptions } from "../hooks/useSettings";
 import { useWriteErrorToast } from "../hooks/useToast";
 import { Button } from "./Button";
 import { ProjectPicker } from "./ProjectPicker";
-import { Readout } from "./Readout";
+import { fitReadoutSize, Readout } from "./Readout";
 import { RecordIcon } from "./RecordIcon";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
 
+// The margins, the icon, the Close button and their gaps.
+const HEADER_CONTROLS_WIDTH_PT = 152;
+
 export function SaveSheet({ draft, onClose, ...formProps }) {
-  const formatOptions = useFormatOptions();
+  const headlineParts = formatHeadlineParts(draft, useFormatOptions());
+  const headlineWidthPt = useWindowDimensions().width - HEADER_CONTROLS_WIDTH_PT;
   const header = (
     <>
       <RecordIcon record={draft} size={52} />
       <View className="flex-1">
-        <Readout {...formatHeadlineParts(draft, formatOptions)} size={28} />
+        <Readout {...headlineParts} size={fitReadoutSize(headlineParts, headlineWidthPt, 28)} />
         <Text variant="caption" weight="medium" tone="secondary">
           {getToolTitle(draft.toolId)}
         </Text>
