@@ -1,5 +1,5 @@
 import { enterText, pressButton, selectOption, waitForText } from "../support/actions.js";
-import { findRows } from "../support/historyActions.js";
+import { startRowSwipe } from "../support/historyActions.js";
 
 export const SCENES = [
   {
@@ -7,10 +7,7 @@ export const SCENES = [
     async run(page, capture) {
       await pressButton(page, "History");
       await capture("list");
-      const { x, y, width, height } = await findRows(page, "Counter run").boundingBox();
-      await page.mouse.move(x + width - 10, y + height / 2);
-      await page.mouse.down();
-      await page.mouse.move(x + width - 160, y + height / 2, { steps: 8 });
+      await startRowSwipe(page, "Counter run");
       await capture("swipe");
       await page.mouse.up();
       await waitForText(page, "Undo");

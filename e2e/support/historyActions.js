@@ -15,3 +15,11 @@ export async function openProject(page, name) {
   await selectOption(page, name);
   await pressButton(page, `Open ${name}`);
 }
+
+/** Drags a History row past its delete threshold, and leaves the mouse button down. */
+export async function startRowSwipe(page, title) {
+  const { x, y, width, height } = await findRows(page, title).boundingBox();
+  await page.mouse.move(x + width - 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 160, y + height / 2, { steps: 8 });
+}
