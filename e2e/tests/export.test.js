@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
-import DxfParser from "dxf-parser";
+import DxfReader from "dxf-parser";
 import jpeg from "jpeg-js";
 import Papa from "papaparse";
 import { enterText, findButton, pressButton, selectOption } from "../support/actions.js";
@@ -69,7 +69,7 @@ testApp("a scanned room exports as DXF with its true wall lengths", "records=sam
 
   const { fileName, bytes } = await downloadExport(page, "DXF drawing");
 
-  const walls = new DxfParser().parseSync(bytes.toString()).entities.filter(({ layer }) => layer === "WALLS");
+  const walls = new DxfReader().parseSync(bytes.toString()).entities.filter(({ layer }) => layer === "WALLS");
   const lengthsM = walls.map(({ vertices: [start, end] }) => Math.hypot(end.x - start.x, end.y - start.y).toFixed(2));
   assert.equal(fileName, "Kitchen.dxf");
   assert.deepEqual(lengthsM.sort(), ["1.80", "2.20", "2.40", "3.20", "4.60", "5.00"]);
