@@ -42,15 +42,15 @@ export function CalibrationCard({ hint, value, limit, step, formatAdjustment, re
           onPress={() => storeAdjustment(value + step)}
         />
       </View>
+      {/* The slider treats a value of 0 as unset and shows its minimum, so its own range starts at 0. */}
       <SliderRow
         label="Adjust"
         valueText={formatAdjustment(adjustment)}
-        value={value}
-        minimumValue={-limit}
-        maximumValue={limit}
+        value={value + limit}
+        maximumValue={2 * limit}
         step={step}
-        onValueChange={setDraggedValue}
-        onSlidingComplete={storeAdjustment}
+        onValueChange={(position) => setDraggedValue(position - limit)}
+        onSlidingComplete={(position) => storeAdjustment(position - limit)}
       />
       <Button label="Reset calibration" variant="tinted" isDisabled={value === 0} onPress={() => storeAdjustment(0)} />
     </Card>
