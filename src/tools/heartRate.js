@@ -8,7 +8,7 @@ export const HEART_RATE_TOOL = {
     steps: [
       "Cover the rear lens and flash with a fingertip. With several lenses, find the one that turns the circle red.",
       "Hold still for 15 seconds. The countdown starts again if your finger lifts.",
-      "Save the result, or measure again.",
+      "Save the result, or take a new reading.",
     ],
     tips: [
       "Rest your finger lightly. Pressing hard hides the pulse.",

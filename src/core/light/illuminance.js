@@ -1,6 +1,6 @@
 import { METERS_PER_FOOT } from "../format/unitFactors.js";
 
-/** The incident-light calibration constant C of ISO 2720, for a flat receptor, in lx·s. */
+/** The conventional calibration constant C of an incident-light meter with a flat receptor, in lx·s. */
 const METER_CONSTANT = 250;
 const REFERENCE_ISO = 100;
 

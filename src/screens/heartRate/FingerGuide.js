@@ -1,12 +1,12 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
-import { useIsCompact } from "../../hooks/useIsCompact";
 import { useTheme } from "../../hooks/useTheme";
 import { STATUS_COLORS } from "../../theme/tokens";
 
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.145;
 const TIPS = [
   "Touch lightly. Pressing hides the pulse.",
   "Rest your hand on a table or your lap.",
@@ -14,10 +14,11 @@ const TIPS = [
 ];
 
 export function FingerGuide() {
+  const { height } = useWindowDimensions();
   return (
     <Card className="grow justify-center">
-      <View className="w-full max-w-[420px] flex-row items-center gap-4 self-center">
-        <FingerIllustration width={useIsCompact() ? 72 : 124} />
+      <View className="w-full max-w-[480px] flex-row items-center gap-4 self-center">
+        <FingerIllustration width={Math.round(height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT)} />
         <View className="flex-1 gap-3">
           {TIPS.map((tip) => (
             <View key={tip} className="flex-row gap-2">

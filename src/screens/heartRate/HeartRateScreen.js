@@ -20,11 +20,9 @@ export function HeartRateScreen() {
   const hasWaveform = state.phase === "recording" || state.phase === "result";
   return (
     <ToolScreen footer={<Actions state={state} onStart={startReading} onCancel={cancelReading} />}>
-      <View className="grow justify-center gap-3">
-        <PulseDial state={state} preview={camera.preview} waveformStore={waveformStore} />
-        <Status {...describeState(state, camera.features?.hasTorch ?? true)} />
-        <MedicalNotice />
-      </View>
+      <PulseDial state={state} preview={camera.preview} waveformStore={waveformStore} />
+      <Status {...describeState(state, camera.features?.hasTorch ?? true)} />
+      <MedicalNotice />
       {state.phase === "result" && <RestingRangeCard rateBpm={state.rateBpm} />}
       {hasWaveform ? <PulseWaveform waveformStore={waveformStore} /> : <FingerGuide />}
     </ToolScreen>
@@ -65,7 +63,7 @@ function Actions({ state: { phase, rateBpm }, onStart, onCancel }) {
   if (phase !== "result") return <Button label="Cancel" variant="secondary" className="flex-1" onPress={onCancel} />;
   return (
     <>
-      <Button label="Measure again" variant="secondary" className="flex-1" onPress={onStart} />
+      <Button label="New reading" variant="secondary" className="flex-1" onPress={onStart} />
       <Button label="Save" className="flex-1" onPress={handleSave} />
     </>
   );

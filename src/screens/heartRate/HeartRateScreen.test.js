@@ -34,10 +34,10 @@ test("saves the result", async () => {
   ]);
 });
 
-test("Measure again starts a new countdown", async () => {
+test("New reading restarts the countdown", async () => {
   const services = await completeReading();
 
-  await pressButton("Measure again");
+  await pressButton("New reading");
   await streamFingertip(services, 1);
 
   expect(screen.getByLabelText("15 seconds left")).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { Icon } from "../../components/Icon";
 import { Readout } from "../../components/Readout";
@@ -7,18 +7,18 @@ import { StatusChip } from "../../components/StatusChip";
 import { Text } from "../../components/Text";
 import { formatNumber } from "../../core/format/formatNumber";
 import { READING_DURATION_S } from "../../core/pulse/createPulseRecorder";
-import { useIsCompact } from "../../hooks/useIsCompact";
 import { useTheme } from "../../hooks/useTheme";
 import { STATUS_COLORS } from "../../theme/tokens";
 import { CountdownRing } from "./CountdownRing";
 
+const WINDOW_HEIGHT_FRACTION = 0.33;
 const SCALE_PER_WAVEFORM_UNIT = 0.1;
 const BEAT_TIMING = { duration: 70 };
 
 /** The ring around the camera preview, the countdown or the result, for a `state` of useHeartRate. */
 export function PulseDial({ state, preview, waveformStore }) {
   const { accent } = useTheme();
-  const size = useIsCompact() ? 176 : 256;
+  const size = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
   const { phase, remainingS, rateBpm } = state;
   const isRecording = phase === "recording";
   // The preview shrinks but stays mounted while recording, because unmounting it stops the camera.

@@ -1,9 +1,9 @@
 export const RESTING_RANGE_BPM = { min: 60, max: 100 };
 
 const TEXT_BY_PHASE = {
-  waiting: { title: "Cover the lens and flash", message: "Move your fingertip until the circle turns red." },
-  recording: { title: "Reading your pulse", message: "Keep your fingertip still and breathe normally." },
-  failed: { title: "Couldn't read pulse; keep finger still", message: "The beats weren't clear enough to count." },
+  waiting: { title: "Cover the lens and flash", message: "Your fingertip turns the circle red." },
+  recording: { title: "Reading your pulse", message: "Keep still and breathe normally." },
+  failed: { title: "Couldn't read pulse; keep finger still", message: "The beats were too unclear to count." },
   stopped: { title: "Ready when you are", message: "A reading takes 15 seconds." },
 };
 
@@ -17,7 +17,7 @@ export function describeState({ phase, rateBpm }, hasTorch) {
   const displayedBpm = Math.round(rateBpm);
   return {
     title: "Your heart rate",
-    message: `${compareWithRestingRange(displayedBpm)} the usual range for an adult at rest.`,
+    message: `${compareWithRestingRange(displayedBpm)} the usual adult resting range.`,
     announcement: `${displayedBpm} beats per minute`,
   };
 }

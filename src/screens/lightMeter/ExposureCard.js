@@ -69,7 +69,9 @@ function Solution({ label, text }) {
       <Text variant="overline" tone="secondary">
         Shoot at
       </Text>
-      <Readout number={text} tone="accent" size={fitReadoutSize({ number: text }, SOLUTION_WIDTH_PT, 28)} />
+      <View className="h-9 justify-center">
+        <Readout number={text} tone="accent" size={fitReadoutSize({ number: text }, SOLUTION_WIDTH_PT, 28)} />
+      </View>
     </View>
   );
 }
