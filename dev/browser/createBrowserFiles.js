@@ -16,7 +16,6 @@ export async function createBrowserFiles({ isDiskFull }) {
     hasFile: (path) => urisByPath.has(path),
     isDiskFull: () => isDiskFull,
     readBytes,
-    readBase64: async (path) => (await readBytes(path)).toBase64(),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes], { type: "image/jpeg" })),
     copyFile: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
     async removeFile(path) {

@@ -3,6 +3,8 @@
 export const SCREEN_LOADERS = {
   History: () => require("../screens/history/HistoryScreen").HistoryScreen,
   RecordDetail: () => require("../screens/recordDetail/RecordDetailScreen").RecordDetailScreen,
+  Project: () => require("../screens/project/ProjectScreen").ProjectScreen,
+  Materials: () => require("../screens/materials/MaterialsScreen").MaterialsScreen,
   Settings: () => require("../screens/settings/SettingsScreen").SettingsScreen,
   Privacy: () => require("../screens/privacy/PrivacyScreen").PrivacyScreen,
 };
@@ -16,4 +18,16 @@ export const TOOL_SCREEN_LOADERS = {
   angle: loadMeasureScreen,
   volume: loadMeasureScreen,
   circumference: loadMeasureScreen,
+  roomScanner: () => require("../screens/roomScanner/RoomScannerScreen").RoomScannerScreen,
+  objectCounter: () => require("../screens/objectCounter/ObjectCounterScreen").ObjectCounterScreen,
+  colorPicker: () => require("../screens/colorPicker/ColorPickerScreen").ColorPickerScreen,
+  magnifier: () => require("../screens/magnifier/MagnifierScreen").MagnifierScreen,
+  heartRate: () => require("../screens/heartRate/HeartRateScreen").HeartRateScreen,
+  decibelMeter: () => require("../screens/decibelMeter/DecibelMeterScreen").DecibelMeterScreen,
+  metalDetector: () => require("../screens/metalDetector/MetalDetectorScreen").MetalDetectorScreen,
+  barometer: () => require("../screens/barometer/BarometerScreen").BarometerScreen,
+  lightMeter: () => require("../screens/lightMeter/LightMeterScreen").LightMeterScreen,
+  level: () => require("../screens/level/LevelScreen").LevelScreen,
+  unitConverter: () => require("../screens/unitConverter/UnitConverterScreen").UnitConverterScreen,
+  frequencyAnalyzer: () => require("../screens/frequencyAnalyzer/FrequencyAnalyzerScreen").FrequencyAnalyzerScreen,
 };

@@ -23,8 +23,6 @@ export const files = {
 
   readBytes: async (path) => getDocumentFile(path).bytes(),
 
-  readBase64: async (path) => getDocumentFile(path).base64(),
-
   copyFile: async (sourceUri, path) => new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
 
   /** A direct write is not atomic, so an existing file is replaced only by a complete one. */

@@ -13,7 +13,6 @@ export function createFakeFiles() {
     hasFile: (path) => contents.has(path),
     isDiskFull: () => false,
     readBytes: async (path) => readFile(path),
-    readBase64: async (path) => btoa(String.fromCharCode(...readFile(path))),
     async writeBytes(path, bytes) {
       contents.set(path, bytes);
     },

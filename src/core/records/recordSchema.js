@@ -1,5 +1,7 @@
 import * as z from "zod";
 import { idSchema, nameSchema, noteSchema, point3Schema, timestampSchema, unitSystemSchema } from "./fieldSchemas.js";
+import { roomPlanSchema } from "./roomPlanSchema.js";
+import { roomSetupSchema } from "./roomSetupSchema.js";
 import { getSnapshotPath } from "./storageFormat.js";
 import { TOOL_IDS } from "./toolIds.js";
 
@@ -55,6 +57,8 @@ export const recordSchema = z
     snapshotPath: z.string().nullable(),
     method: z.enum(["depth", "plane", "typed"]).optional(),
     points: z.array(point3Schema).optional(),
+    roomPlan: roomPlanSchema.optional(),
+    roomSetup: roomSetupSchema.optional(),
     swatch: swatchSchema.optional(),
     session: sessionSchema.optional(),
   })
