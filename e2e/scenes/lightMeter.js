@@ -15,8 +15,8 @@ export const SCENES = [
       await selectOption(page, "10 stops");
       await capture("held");
       await pressButton(page, "Calibration, 0.0 stops");
-      await pressButton(page, "Raise the reading");
       await capture("calibration");
+      await pressButton(page, "Raise the reading");
       await pressButton(page, "Close");
       await pressButton(page, "Save");
       await submitSaveSheet(page, "Key light");
