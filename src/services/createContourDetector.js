@@ -21,12 +21,13 @@ function listResizeSteps({ width, height }, maxSizePx) {
 }
 
 /** Saves an upright copy of the image at `uri` to the cache directory, with a long side of at most `maxSizePx`. */
-async function saveReducedCopy(uri, maxSizePx, saveOptions) {
+async function saveReducedCopy(uri, maxSizePx, saveOptions, cropRect) {
   const { ImageManipulator } = require("expo-image-manipulator");
   const context = ImageManipulator.manipulate(uri);
   let uprightImage;
   let reducedImage;
   try {
+    if (cropRect) context.crop(cropRect);
     // Only a rendered image reports its size after the EXIF rotation.
     uprightImage = await context.renderAsync();
     listResizeSteps(uprightImage, maxSizePx).forEach((size) => context.resize(size));
@@ -77,9 +78,12 @@ export function createContourDetector() {
   }
 
   return {
-    /** Resolves to `{uri, width, height}` of an upright JPEG of the photo at `sourceUri`, for display and saving. */
-    async preparePhoto(sourceUri) {
-      const { uri, width, height } = await saveReducedCopy(sourceUri, PHOTO_SIZE_PX, PHOTO_SAVE_OPTIONS);
+    /**
+     * Resolves to `{uri, width, height}` of an upright JPEG of the photo at `sourceUri`, for display and saving.
+     * The optional `cropRect` is `{originX, originY, width, height}` in whole pixels of the upright photo.
+     */
+    async preparePhoto(sourceUri, cropRect) {
+      const { uri, width, height } = await saveReducedCopy(sourceUri, PHOTO_SIZE_PX, PHOTO_SAVE_OPTIONS, cropRect);
       return { uri, width, height };
     },
 

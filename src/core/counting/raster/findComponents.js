@@ -16,7 +16,8 @@ export function findComponents(mask, width, value) {
   const queue = new Int32Array(mask.length);
   const components = [];
   let tail = 0;
-  for (let seed = pending.indexOf(value); seed >= 0; seed = pending.indexOf(value, seed)) {
+  for (let seed = 0, end = pending.length; seed < end; seed++) {
+    if (pending[seed] !== value) continue;
     const start = tail;
     pending[seed] = VISITED;
     queue[tail++] = seed;

@@ -1,32 +1,31 @@
-import { computeSum } from "../../math/statistics.js";
+// A prime stride visits every column, and a seventh of an image is a large enough sample.
+const IMAGE_SAMPLE_STRIDE = 7;
 
-// A prime stride visits every column, and a seventh of the pixels is a large enough sample.
-const SAMPLE_STRIDE = 7;
-
-/** Returns the 256-bin histogram of a sample of the byte `plane`. */
-export function computeHistogram(plane) {
-  const histogram = new Int32Array(256);
-  for (let index = 0, end = plane.length; index < end; index += SAMPLE_STRIDE) histogram[plane[index]]++;
-  return histogram;
+/** Returns `{counts, totalCount}` for every `stride`-th of `values`, which are integers from 0 to 255. */
+export function computeHistogram(values, stride = 1) {
+  const counts = new Int32Array(256);
+  for (let index = 0, end = values.length; index < end; index += stride) counts[values[index]]++;
+  return { counts, totalCount: Math.ceil(values.length / stride) };
 }
 
-/** Returns the lowest value that at least `fraction` of the samples do not exceed. */
-export function findQuantile(histogram, fraction) {
-  let remainingCount = fraction * computeSum(histogram);
-  return histogram.findIndex((count) => {
-    remainingCount -= count;
-    return remainingCount <= 0;
-  });
+export function sampleHistogram(plane) {
+  return computeHistogram(plane, IMAGE_SAMPLE_STRIDE);
+}
+
+/** Returns the lowest value that at least `fraction` of the samples do not exceed, or 0 without samples. */
+export function findQuantile({ counts, totalCount }, fraction) {
+  let value = 0;
+  for (let count = counts[0]; count < fraction * totalCount; count += counts[value]) value++;
+  return value;
 }
 
 /** Returns the threshold that maximizes the variance between the two classes (Otsu's method). */
-export function findOtsuThreshold(histogram) {
-  const totalCount = computeSum(histogram);
-  const totalSum = computeSum(histogram.map((count, value) => count * value));
+export function findOtsuThreshold({ counts, totalCount }) {
+  const totalSum = counts.reduce((sum, count, value) => sum + count * value, 0);
   let lowCount = 0;
   let lowSum = 0;
   let best = { threshold: 0, variance: 0 };
-  histogram.forEach((count, value) => {
+  counts.forEach((count, value) => {
     lowCount += count;
     lowSum += count * value;
     const highCount = totalCount - lowCount;

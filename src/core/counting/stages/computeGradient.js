@@ -1,4 +1,4 @@
-import { computeHistogram, findQuantile } from "./raster/histogram.js";
+import { findQuantile, sampleHistogram } from "../raster/histogram.js";
 
 const CHROMA_WEIGHT = 0.6;
 const NOISE_QUANTILE = 0.35;
@@ -43,6 +43,6 @@ export function computeGradient({ width, height, luma, redChroma, blueChroma }) 
       magnitude[index] = sqrt(energy);
     }
   }
-  const noise = findQuantile(computeHistogram(magnitude), NOISE_QUANTILE);
+  const noise = findQuantile(sampleHistogram(magnitude), NOISE_QUANTILE);
   return { width, height, gradientX, gradientY, magnitude, noise };
 }

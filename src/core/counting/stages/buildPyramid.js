@@ -1,4 +1,4 @@
-const MIN_LEVEL_SIZE_PX = 24;
+const LEVEL_COUNT = 4;
 
 /**
  * @typedef {object} ColorImage
@@ -58,13 +58,9 @@ function halveImage(image) {
   return { width, height, luma, redChroma, blueChroma };
 }
 
-/** Returns the RGBA `image` as at least two ColorImages: at full size, half size, quarter size and so on. */
+/** Returns the RGBA `image` as ColorImages at full, half, quarter and eighth size. */
 export function buildPyramid(image) {
-  let level = convertToColorImage(image);
-  const levels = [level];
-  do {
-    level = halveImage(level);
-    levels.push(level);
-  } while (Math.min(level.width, level.height) >= 2 * MIN_LEVEL_SIZE_PX);
+  const levels = [convertToColorImage(image)];
+  while (levels.length < LEVEL_COUNT) levels.push(halveImage(levels[levels.length - 1]));
   return levels;
 }

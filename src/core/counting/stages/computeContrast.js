@@ -1,6 +1,7 @@
-const DARKER_WEIGHT = 0.55;
+const DARKER_WEIGHT = 0.7;
 const RED_WEIGHT = 1.5;
 const BLUE_WEIGHT = 1.2;
+// The gain falls with the surface's luma, so that an object in a dim corner scores like one in full light.
 const LUMA_OFFSET = 100;
 const GAIN = 180;
 

@@ -1,4 +1,4 @@
-import { clampValue } from "../math/numbers.js";
+import { clampValue } from "../../math/numbers.js";
 
 const MAX_OUTLINE_POINT_COUNT = 48;
 
