@@ -42,6 +42,7 @@ export function FavoritesSection() {
   return (
     <Section title="Favorites">
       <Sortable.Grid
+        customHandle
         data={favoriteToolIds}
         columns={columnCount}
         columnGap={8}
@@ -56,8 +57,13 @@ export function FavoritesSection() {
   );
 }
 
+// On iOS, Viro strips the gestures of any view that is re-inserted, as a lifted cell is. A handle inside it keeps them.
 function renderFavorite({ item: toolId }) {
-  return <FavoriteTile tool={getTool(toolId)} />;
+  return (
+    <Sortable.Handle>
+      <FavoriteTile tool={getTool(toolId)} />
+    </Sortable.Handle>
+  );
 }
 
 function FavoriteTile({ tool }) {

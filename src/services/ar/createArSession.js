@@ -38,14 +38,14 @@ export function createArSession({ cameraLock, device }) {
   const poseEmitter = createEmitter();
   const enqueueTask = createSerialQueue();
   let releaseResources = null;
-  let isInBackground = false;
+  let isPaused = false;
   let isPollPending = false;
 
   const getConnection = () => store.getState().connection;
   const getCapabilities = async () => ({ hasDepthScanner: await device.hasDepthScanner().catch(() => false) });
 
   async function pollCenterHit() {
-    if (isPollPending || isInBackground) return;
+    if (isPollPending || isPaused) return;
     isPollPending = true;
     try {
       hitEmitter.emit(await getConnection().pollCenterHit());
@@ -57,13 +57,14 @@ export function createArSession({ cameraLock, device }) {
   function handleTrackingUpdate(state, reason) {
     if (!getConnection()) return;
     tracking.recordViroEvent(state, reason);
-    if (!isInBackground) tracking.resumeTracking();
+    if (!isPaused) tracking.resumeTracking();
   }
 
-  // Viro releases the camera in the background by itself. Remounting it would repeat Android's ARCore install prompt.
+  // Viro releases the camera by itself in the background, and on iOS also while the app is inactive.
+  // Remounting it would repeat Android's ARCore install prompt.
   function handleAppStateChange(appState) {
-    isInBackground = appState === "background";
-    if (isInBackground) tracking.pauseTracking();
+    isPaused = appState === "background" || appState === "inactive";
+    if (isPaused) tracking.pauseTracking();
     else tracking.resumeTracking();
   }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
 import { PixelRatio } from "react-native";
 import manifest from "../../../package.json";
 import { advanceTime, setAppState } from "../../../test/clock";
@@ -144,11 +145,12 @@ test.each([
   expect(handleAcquire).toHaveBeenCalledTimes(expectedCount);
 });
 
-test("converts a screenshot's bare path to a URI", async () => {
+test("moves the screenshot at Viro's bare path into the cache", async () => {
+  new File("file:///tmp/viro_media/snapshot.png").create({ intermediates: true });
   mockViro.takeScreenshot.mockResolvedValue({ success: true, url: "/tmp/viro_media/snapshot.png" });
   const { session } = await startTracking();
 
-  expect(await session.captureSnapshot()).toBe("file:///tmp/viro_media/snapshot.png");
+  expect(await session.captureSnapshot()).toBe(new File(Paths.cache, "snapshot.png").uri);
 });
 
 test("reads Android's UNSUPPORTED rejection as unsupported", async () => {

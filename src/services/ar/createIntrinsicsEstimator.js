@@ -16,6 +16,7 @@ const STILL_ROTATION_DEG = 0.05;
 export function createIntrinsicsEstimator() {
   let samples = [];
   let attemptCount = 0;
+  let previousForward = null;
   let intrinsics = null;
 
   function isConverged() {
@@ -34,7 +35,10 @@ export function createIntrinsicsEstimator() {
     const focalLengthPt = ((y - upperY) * PROBE_RANGE_M) / PROBE_HEIGHT_M;
     if (!(focalLengthPt > 0)) return;
     attemptCount += 1;
-    samples = [...samples, { x, y, focalLengthPt, rotationDeg: computeAngleDeg(forward, getPose().forward) }]
+    // A pose event can arrive after the response, so the rotation is measured from the previous request.
+    const rotationDeg = previousForward ? computeAngleDeg(previousForward, getPose().forward) : 180;
+    previousForward = forward;
+    samples = [...samples, { x, y, focalLengthPt, rotationDeg }]
       .sort((a, b) => a.rotationDeg - b.rotationDeg)
       .slice(0, RETAINED_SAMPLE_COUNT);
 

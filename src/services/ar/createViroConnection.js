@@ -1,3 +1,4 @@
+import { File, Paths } from "expo-file-system";
 import { PixelRatio } from "react-native";
 import { resolveWithTimeout } from "../../utils/timing";
 import { convertToFileUri } from "../fileUri";
@@ -53,7 +54,12 @@ export function createViroConnection({ isDepthEnabled, isTracking, onTrackingUpd
     if (!scene) return null;
     const request = sceneNavigator.takeScreenshot(`snapshot-${Date.now()}`, false);
     const result = await settleRequest(request, SCREENSHOT_TIMEOUT_MS);
-    return result?.success ? convertToFileUri(result.url) : null;
+    if (!result?.success) return null;
+
+    // Android writes the screenshot to a directory that the system never purges. `move` updates `file.uri`.
+    const file = new File(convertToFileUri(result.url));
+    await settleRequest(file.move(Paths.cache), SCREENSHOT_TIMEOUT_MS);
+    return file.uri;
   }
 
   return {

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { computeDistance } from "../../core/geometry/vector";
 import { convertToRadians } from "../../core/math/numbers";
 
@@ -34,7 +35,9 @@ export function selectHit(results, cameraPosition) {
   const isPlaneOccluded = plane && depth && plane.rangeM - depth.rangeM > MIN_OCCLUDER_DISTANCE_M;
   if (plane && !isPlaneOccluded) return { ...plane.point, source: "plane", normal: getNormal(plane) };
 
-  const estimate = depth ?? findNearest("EstimatedHorizontalPlane") ?? findNearest("FeaturePoint");
+  // Android also reports a hit beyond a plane's edge as a feature point, which would be in mid-air.
+  const featurePoint = Platform.OS === "ios" ? findNearest("FeaturePoint") : undefined;
+  const estimate = depth ?? findNearest("EstimatedHorizontalPlane") ?? featurePoint;
   return estimate ? { ...estimate.point, source: "estimate", normal: null } : null;
 }
 

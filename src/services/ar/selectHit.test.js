@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { selectHit } from "./selectHit";
 
 const CAMERA_POSITION = { x: 0, y: 0, z: 0 };
@@ -19,9 +20,14 @@ test.each([
   ["the nearest plane", [createPlane(3), createPlane(2)], { z: -2, source: "plane" }],
   ["a plane over ARCore depth within 5 cm", [createPlane(2), createDepth(1.96, "arcore")], { z: -2 }],
   ["ARCore depth in front of a plane", [createPlane(2), createDepth(1.5, "arcore")], { z: -1.5, source: "estimate" }],
-  ["a feature point as an estimate", [createResult("FeaturePoint", 1)], { z: -1, source: "estimate" }],
 ])("selects %s", (_, results, expected) => {
   expect(selectHit(results, CAMERA_POSITION)).toMatchObject(expected);
+});
+
+test("uses a feature point only on iOS", () => {
+  const hit = selectHit([createResult("FeaturePoint", 1)], CAMERA_POSITION);
+
+  expect(hit?.source).toBe(Platform.select({ ios: "estimate", android: undefined }));
 });
 
 test("discards an unbounded plane", () => {
