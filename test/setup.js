@@ -13,3 +13,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// React's development build captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;

@@ -3,7 +3,7 @@ import { createRandom } from "../../dev/createRandom";
 import { createCamera } from "../../src/services/camera/createCamera";
 import { createCameraLock } from "../../src/services/cameraLock";
 import { createFakeServices } from "../createFakeServices";
-import { emitCameraEvent, emitFrame } from "../fakes/mockVisionCamera";
+import { emitCameraEvent, emitFrame } from "../mocks/mockVisionCamera";
 import { readStoredRecords } from "../records";
 import { openTool, pressButton, submitSaveSheet } from "../renderApp";
 

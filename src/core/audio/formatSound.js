@@ -1,8 +1,8 @@
-import { formatNumber, formatSignedNumber } from "../format/formatNumber.js";
+import { formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from "../format/formatNumber.js";
 
 /** Returns a dash while `levelDb` is undefined. */
 export function formatLevel(levelDb) {
-  return levelDb === undefined ? "—" : formatNumber(levelDb, 1);
+  return levelDb === undefined ? MISSING_VALUE_TEXT : formatNumber(levelDb, 1);
 }
 
 export function getLevelUnit(weighting) {

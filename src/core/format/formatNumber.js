@@ -1,3 +1,4 @@
+export const MISSING_VALUE_TEXT = "—";
 const MINUS_SIGN = "−";
 
 /** Returns `value` with `decimals` fixed decimal places and a typographic minus sign. Zero has no sign. */

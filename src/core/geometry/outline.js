@@ -1,10 +1,9 @@
 import { convertToPlanePoint, fitPlane } from "./plane.js";
-import { computeSignedArea } from "./polygon.js";
 
 const COLLINEAR_TOLERANCE_M = 0.004;
 
 /**
- * Returns {plane, vertices, areaM2, isCollinear, crossingEdgeIndices} for at least 3 `points`.
+ * Returns {plane, vertices, isCollinear, crossingEdgeIndices} for at least 3 `points`.
  * `vertices` are their coordinates on the best-fit `plane`. Edge i runs from point i to the next one.
  */
 export function analyzeOutline(points) {
@@ -14,7 +13,6 @@ export function analyzeOutline(points) {
   return {
     plane,
     vertices,
-    areaM2: Math.abs(computeSignedArea(vertices)),
     isCollinear,
     crossingEdgeIndices: isCollinear ? [] : findCrossingEdges(vertices),
   };

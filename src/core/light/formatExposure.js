@@ -1,4 +1,4 @@
-import { formatCount, formatNumber, formatSignedNumber } from "../format/formatNumber.js";
+import { formatCount, formatNumber, formatSignedNumber, MISSING_VALUE_TEXT } from "../format/formatNumber.js";
 import { solveExposure } from "./solveExposure.js";
 
 export const PARAMETER_LABELS = { shutterS: "Shutter", aperture: "Aperture", iso: "ISO", filterStops: "ND filter" };
@@ -20,7 +20,7 @@ export function formatParameter(parameter, value) {
 
 /** Returns the solved parameter of an ExposureSetup as text, or a dash if `ev100` is null. */
 export function formatSolution(ev100, setup) {
-  if (ev100 === null) return "—";
+  if (ev100 === null) return MISSING_VALUE_TEXT;
   const { value, error } = solveExposure(ev100, setup);
   return error ? ERROR_TEXTS[error] : formatParameter(setup.solvedParameter, value);
 }

@@ -1,9 +1,7 @@
 import { formatLength } from "../format/formatLength.js";
-import { formatCount } from "../format/formatNumber.js";
+import { formatCount, MISSING_VALUE_TEXT } from "../format/formatNumber.js";
 import { formatValue } from "../format/formatValue.js";
 import { getMaterialRates, TRADE_UNITS } from "./materialDefaults.js";
-
-export const MISSING_QUANTITY_TEXT = "—";
 
 // Absorbs floating-point error, so that an exact fit does not round up to one more carton.
 const ROUNDING_TOLERANCE = 1e-9;
@@ -16,7 +14,7 @@ export function formatRate(rate) {
 /** Returns the {floor, walls, baseboard} texts of RoomQuantities. */
 export function formatRoomQuantities({ floorAreaM2, wallAreaM2, baseboardLengthM }, formatOptions) {
   const formatQuantity = (value, unit) =>
-    value === null ? MISSING_QUANTITY_TEXT : formatValue({ value, unit }, formatOptions);
+    value === null ? MISSING_VALUE_TEXT : formatValue({ value, unit }, formatOptions);
   return {
     floor: formatQuantity(floorAreaM2, "m²"),
     walls: formatQuantity(wallAreaM2, "m²"),

@@ -1,6 +1,7 @@
 import { computeAngleDeg } from "../geometry/angle.js";
 import { analyzeOutline } from "../geometry/outline.js";
 import { convertToWorldPoint, fitPlane } from "../geometry/plane.js";
+import { computePolygonArea } from "../geometry/polygon.js";
 import {
   computeCrossProduct,
   computeDistance,
@@ -45,7 +46,7 @@ export function measureOutline(trace, { isRectangleAllowed = true } = {}) {
     points,
     lengthValues,
     perimeterM: computeSum(edgeLengthsM),
-    areaM2: isSimple ? analysis.areaM2 : null,
+    areaM2: isSimple ? computePolygonArea(points) : null,
     shape: { edges, faces: isSimple ? [tracedPoints] : [] },
   };
 }

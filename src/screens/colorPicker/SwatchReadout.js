@@ -4,12 +4,11 @@ import { useStore } from "zustand";
 import { Icon } from "../../components/Icon";
 import { Readout } from "../../components/Readout";
 import { Text } from "../../components/Text";
+import { MISSING_VALUE_TEXT } from "../../core/format/formatNumber";
 import { formatHsb, formatRgb } from "../../core/records/describeRecord";
 import { useCopyText } from "../../hooks/useCopyText";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { selectRingColor } from "./useColorPicker";
-
-const MISSING_VALUE_TEXT = "—";
 
 /** The color in the ring as a swatch, a name and three values. Tapping a value copies it. */
 export function SwatchReadout({ colorStore, describeColor }) {

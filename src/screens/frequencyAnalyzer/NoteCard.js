@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated"
 import { Readout } from "../../components/Readout";
 import { Text } from "../../components/Text";
 import { findNearestNote, formatCents } from "../../core/audio/notes";
+import { MISSING_VALUE_TEXT } from "../../core/format/formatNumber";
 import { SPRING_CONFIG, STATUS_COLORS } from "../../theme/tokens";
 
 export const NOTE_CARD_WIDTH_PT = 96;
@@ -21,7 +22,7 @@ export function NoteCard({ frequencyHz }) {
       className="items-center gap-0.5 rounded-card bg-surface py-2"
       style={{ width: NOTE_CARD_WIDTH_PT }}
     >
-      <Readout testID="note" number={note?.name ?? "—"} tone={note ? "accent" : "secondary"} size={28} />
+      <Readout testID="note" number={note?.name ?? MISSING_VALUE_TEXT} tone={note ? "accent" : "secondary"} size={28} />
       <View className="h-2.5 items-center justify-center">
         <View className="h-[3px] rounded-full bg-track" style={{ width: SCALE_WIDTH_PT }} />
         <View className="absolute h-full w-px bg-secondary" />

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { fitReadoutSize, Readout } from "../../components/Readout";
 import { Text } from "../../components/Text";
 import { formatNote } from "../../core/audio/notes";
-import { formatNumber } from "../../core/format/formatNumber";
+import { formatNumber, MISSING_VALUE_TEXT } from "../../core/format/formatNumber";
 import { NOTE_CARD_WIDTH_PT, NoteCard } from "./NoteCard";
 
 const WIDEST_READING = { number: "20000.0", unit: "Hz" };
@@ -24,7 +24,7 @@ export function ToneReadout({ analysisStore, isPaused }) {
           </Text>
           <Readout
             testID="readout"
-            number={tone ? formatNumber(tone.peakHz, 1) : "—"}
+            number={tone ? formatNumber(tone.peakHz, 1) : MISSING_VALUE_TEXT}
             unit="Hz"
             tone={tone ? "primary" : "secondary"}
             size={fitReadoutSize(WIDEST_READING, readoutWidth, MAX_READOUT_SIZE_PT)}

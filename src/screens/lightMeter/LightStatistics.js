@@ -1,5 +1,5 @@
 import { StatRow } from "../../components/StatRow";
-import { formatSignedNumber } from "../../core/format/formatNumber";
+import { formatSignedNumber, MISSING_VALUE_TEXT } from "../../core/format/formatNumber";
 import { formatLightingRatio } from "../../core/light/formatExposure";
 import { computeDifferenceStops, computeEv100, convertToFootCandles } from "../../core/light/illuminance";
 import { formatLightParts } from "./lightText";
@@ -27,7 +27,11 @@ function listComparisonItems(liveLx, heldLx) {
   const hasDifference = differenceStops !== null;
   return [
     { label: "Live", ...formatLightParts(liveLx, "lx") },
-    { label: "Difference", number: hasDifference ? formatSignedNumber(differenceStops, 1) : "—", unit: "stops" },
-    { label: "Ratio", number: hasDifference ? formatLightingRatio(differenceStops) : "—" },
+    {
+      label: "Difference",
+      number: hasDifference ? formatSignedNumber(differenceStops, 1) : MISSING_VALUE_TEXT,
+      unit: "stops",
+    },
+    { label: "Ratio", number: hasDifference ? formatLightingRatio(differenceStops) : MISSING_VALUE_TEXT },
   ];
 }

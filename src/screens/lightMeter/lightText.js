@@ -1,3 +1,4 @@
+import { MISSING_VALUE_TEXT } from "../../core/format/formatNumber";
 import { formatValueParts } from "../../core/format/formatValue";
 
 const CAMERA_AIM_HINT = "Aim the rear camera at a gray card or mid-tone surface, not at the light.";
@@ -12,5 +13,5 @@ export const SOURCE_TEXTS = {
 /** Returns the {number, unit} texts of `value` in "lx", "fc" or "EV", with a dash for null. */
 export function formatLightParts(value, unit) {
   // These units do not depend on the format options.
-  return value === null ? { number: "—", unit: "" } : formatValueParts({ value, unit }, {});
+  return value === null ? { number: MISSING_VALUE_TEXT, unit: "" } : formatValueParts({ value, unit }, {});
 }

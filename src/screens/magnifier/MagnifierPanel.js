@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { Button } from "../../components/Button";
 import { FreezeButton } from "../../components/FreezeButton";
 import { PanelButton } from "../../components/PanelButton";
 import { PanelHint } from "../../components/PanelHint";
+import { SaveButton } from "../../components/SaveButton";
 import { SliderRow } from "../../components/SliderRow";
 import { convertToSliderPosition, convertToZoom, formatZoom } from "./zoomScale";
 
@@ -83,11 +83,7 @@ function FrozenControls({ magnifier, freezeButton, onZoom }) {
         </View>
         {freezeButton}
         <View className="flex-1">
-          {magnifier.isSaved ? (
-            <Button label="Saved" icon="checkmark" variant="tinted" disabled />
-          ) : (
-            <Button label="Save" variant="tinted" onPress={magnifier.saveImage} />
-          )}
+          <SaveButton isSaved={magnifier.isSaved} variant="tinted" onPress={magnifier.saveImage} />
         </View>
       </View>
     </>

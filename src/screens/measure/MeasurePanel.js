@@ -3,6 +3,7 @@ import { ActionButton } from "../../components/ActionButton";
 import { Button } from "../../components/Button";
 import { PanelButton } from "../../components/PanelButton";
 import { PanelHint } from "../../components/PanelHint";
+import { SaveButton } from "../../components/SaveButton";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { canAddPoint, getStatus } from "../../core/measure/measureState";
 import { findOutlineProblem, isTraceComplete, isTracingOutline } from "../../core/measure/trace";
@@ -72,9 +73,8 @@ function FinishButton({ state, onDone, onSave }) {
     const isBlocked = findOutlineProblem(trace, hasDepthScanner) !== null;
     return <Button label="Done" icon="checkmark" variant="tinted" isDisabled={isBlocked} onPress={onDone} />;
   }
-  if (getStatus(state) === "saved") return <Button label="Saved" icon="checkmark" variant="tinted" disabled />;
   if (!isTraceComplete(trace)) return <Button label="Save" variant="tinted" isDisabled />;
-  return <Button label="Save" onPress={onSave} />;
+  return <SaveButton isSaved={getStatus(state) === "saved"} onPress={onSave} />;
 }
 
 /** Returns the PanelHint props, or null for a result that needs no hint. */

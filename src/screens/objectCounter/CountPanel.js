@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { Button } from "../../components/Button";
 import { PanelButton } from "../../components/PanelButton";
+import { SaveButton } from "../../components/SaveButton";
 import { SliderRow } from "../../components/SliderRow";
 import { DEFAULT_MIN_SIZE, DEFAULT_SENSITIVITY, MAX_MIN_SIZE } from "../../core/counting/detectionOptions";
 import { CountReadout } from "./CountReadout";
@@ -34,11 +34,7 @@ export function CountPanel({ detection, markEditor, isSaved, onRetake, onPickPho
       <View className="flex-row gap-2">
         {onRetake && <PanelButton icon="camera-outline" label="Retake" className="px-2.5" onPress={onRetake} />}
         <PanelButton icon="images-outline" label="Photos" className="px-2.5" onPress={onPickPhoto} />
-        {isSaved ? (
-          <Button label="Saved" icon="checkmark" variant="tinted" className="flex-1" disabled />
-        ) : (
-          <Button label="Save" className="flex-1" isDisabled={!canSave} onPress={onSave} />
-        )}
+        <SaveButton isSaved={isSaved} className="flex-1" isDisabled={!canSave} onPress={onSave} />
       </View>
     </>
   );

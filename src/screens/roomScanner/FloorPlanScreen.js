@@ -6,6 +6,7 @@ import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { IconButton } from "../../components/IconButton";
 import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
+import { SaveButton } from "../../components/SaveButton";
 import { Screen } from "../../components/Screen";
 import { StatRow } from "../../components/StatRow";
 import { UnitSystemControl } from "../../components/UnitSystemControl";
@@ -40,11 +41,7 @@ export function FloorPlanScreen({ plan, onScanAgain }) {
         className="flex-1"
         onPress={isSaved ? onScanAgain : () => setIsConfirmingRescan(true)}
       />
-      {isSaved ? (
-        <Button label="Saved" icon="checkmark" variant="tinted" className="flex-1" disabled />
-      ) : (
-        <Button label="Save" className="flex-1" onPress={savePlan} />
-      )}
+      <SaveButton isSaved={isSaved} className="flex-1" onPress={savePlan} />
     </>
   );
 
