@@ -1,6 +1,7 @@
 import { fitEllipse } from "./fitEllipse.js";
 
 const ITERATION_COUNT = 4;
+const MIN_SAMPLES_PER_PART = 40;
 
 /** Cuts `pixels` into `partCount` slices of equal area along the direction `angleRad`. */
 function slicePixels(pixels, partCount, angleRad, width) {
@@ -53,12 +54,16 @@ function reassignPixels(pixels, parts, { majorRadiusPx, minorRadiusPx }, width) 
  * Returns `{parts, residual}`; the residual is 0.5 for a perfect fit.
  */
 export function partitionRegion({ pixels, angleRad }, partCount, template, width) {
+  // The search runs on a sample, so that its cost does not grow with the size of the objects.
+  const stride = Math.max(Math.floor(template.area / MIN_SAMPLES_PER_PART), 1);
+  const samples = pixels.filter((_, position) => position % stride === 0);
   const [endToEnd, sideBySide] = [angleRad, angleRad + Math.PI / 2].map((sliceAngleRad) => {
-    let partition = { parts: slicePixels(pixels, partCount, sliceAngleRad, width) };
+    let partition = { parts: slicePixels(samples, partCount, sliceAngleRad, width) };
     for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-      partition = reassignPixels(pixels, partition.parts, template, width);
+      partition = reassignPixels(samples, partition.parts, template, width);
     }
     return partition;
   });
-  return endToEnd.residual <= sideBySide.residual ? endToEnd : sideBySide;
+  const { parts } = endToEnd.residual <= sideBySide.residual ? endToEnd : sideBySide;
+  return reassignPixels(pixels, parts, template, width);
 }

@@ -3,6 +3,8 @@ import { createCoverageLookup, findTypicalValue } from "../shapes/shape.js";
 // Ratios to the template and to the typical edge strength.
 const MIN_TEMPLATE_AREA_RATIO = 0.3;
 const MIN_TEMPLATE_WIDTH_RATIO = 0.5;
+const MIN_CLUSTER_WIDTH_RATIO = 0.75;
+const MAX_CLUSTER_AREA_RATIO = 4;
 const MIN_MATCH_STRENGTH_RATIO = 0.3;
 const MIN_MISMATCH_STRENGTH_RATIO = 0.4;
 
@@ -19,25 +21,33 @@ export function applyTemplate(shapes, allRegions, template, size, { strictness }
   const typicalStrength = findTypicalValue(shapes, "edgeStrength");
   const getCoverage = createCoverageLookup(shapes, size);
 
-  function isMissedMatch(region) {
-    const minStrength = strictness * MIN_MATCH_STRENGTH_RATIO * typicalStrength;
-    const hasOutline = region.edgeSupport >= MIN_MATCH_SUPPORT && region.edgeStrength >= minStrength;
+  function hasStrongOutline({ edgeSupport, weakEdgeStrength }) {
+    const minStrength = strictness * MIN_MISMATCH_STRENGTH_RATIO * typicalStrength;
+    return edgeSupport >= MIN_MISMATCH_SUPPORT && weakEdgeStrength > minStrength;
+  }
+
+  function isSingleMatch(region) {
+    if (!template.matchesSize(region)) return false;
     // An object in the middle of a pack has too little free outline to judge.
-    const isPacked = region.contactFraction >= MIN_PACKED_CONTACT_FRACTION;
-    if (region.frameFraction > 0 || !(hasOutline || isPacked)) return false;
-    return (
-      template.matchesSize(region) && getCoverage(region) < MAX_RECOVERED_COVERAGE && template.matchesColor(region)
-    );
+    if (region.contactFraction >= MIN_PACKED_CONTACT_FRACTION) return true;
+    const minStrength = strictness * MIN_MATCH_STRENGTH_RATIO * typicalStrength;
+    return region.edgeSupport >= MIN_MATCH_SUPPORT && region.edgeStrength >= minStrength;
+  }
+
+  function isSmallCluster(region) {
+    if (region.minorRadiusPx < MIN_CLUSTER_WIDTH_RATIO * template.minorRadiusPx) return false;
+    return region.area < MAX_CLUSTER_AREA_RATIO * template.area && hasStrongOutline(region);
   }
 
   function isPlausible(shape) {
     if (shape.area < strictness * MIN_TEMPLATE_AREA_RATIO * template.area) return false;
     if (shape.isCircle || template.matchesSize(shape)) return true;
     if (shape.minorRadiusPx < MIN_TEMPLATE_WIDTH_RATIO * template.minorRadiusPx) return false;
-    if (template.matchesColor(shape)) return true;
-    if (shape.frameFraction > 0 || shape.edgeSupport < MIN_MISMATCH_SUPPORT) return false;
-    return shape.weakEdgeStrength > strictness * MIN_MISMATCH_STRENGTH_RATIO * typicalStrength;
+    return template.matchesColor(shape) || (shape.frameFraction === 0 && hasStrongOutline(shape));
   }
 
-  return [...shapes.filter(isPlausible), ...allRegions.filter(isMissedMatch)];
+  const missedRegions = allRegions
+    .filter((region) => region.frameFraction === 0 && (isSingleMatch(region) || isSmallCluster(region)))
+    .filter((region) => getCoverage(region) < MAX_RECOVERED_COVERAGE && template.matchesColor(region));
+  return [...shapes.filter(isPlausible), ...missedRegions];
 }

@@ -26,23 +26,23 @@ function mergeUnlessNeck(basins, firstLabel, secondLabel, saddle, maxNeckRatio) 
   const first = basins[findRoot(basins, firstLabel)];
   const second = basins[findRoot(basins, secondLabel)];
   if (first === second) return;
-  const [lower, higher] = first.peak < second.peak ? [first, second] : [second, first];
+  const [lower, higher] = first.peak <= second.peak ? [first, second] : [second, first];
   const isNeck =
     saddle <= maxNeckRatio * lower.peak && lower.peak - saddle >= MIN_NECK_DEPTH_PX * DISTANCE_UNITS_PER_PX;
   if (!isNeck) lower.parent = higher.parent;
 }
 
-/** The climb from a square corner continues diagonally. */
-function findDiagonalRidge(distances, ridgeDistances, index, width) {
+/** Returns the diagonal neighbor through which the climb from a square corner continues, or else `index`. */
+function findHigherDiagonal(distances, index, width) {
   for (let row = index - width; row <= index + width; row += 2 * width) {
-    if (distances[row - 1] > distances[index]) return ridgeDistances[row - 1];
-    if (distances[row + 1] > distances[index]) return ridgeDistances[row + 1];
+    if (distances[row - 1] > distances[index]) return row - 1;
+    if (distances[row + 1] > distances[index]) return row + 1;
   }
-  return distances[index];
+  return index;
 }
 
 /**
- * Labels `pixels` from the largest distance down. Each joins the basin of its highest labeled neighbor.
+ * Labels `pixels` from the largest distance down. Each joins the basin of its highest neighbor, or starts one.
  * `ridgeDistances` holds the distance at which the climb from each pixel levels off: half the local thickness.
  */
 function floodBasins(pixels, distances, width, maxNeckRatio) {
@@ -55,27 +55,23 @@ function floodBasins(pixels, distances, width, maxNeckRatio) {
     const levelPixels = pixelsByDistance[distance] ?? [];
     for (let position = 0, end = levelPixels.length; position < end; position++) {
       const index = levelPixels[position];
-      let label = 0;
-      let highestDistance = 0;
-      for (let side = 0; side < 4; side++) {
-        const neighbor = index + offsets[side];
-        const neighborLabel = labels[neighbor];
-        if (neighborLabel === 0) continue;
-        if (label !== 0 && neighborLabel !== label)
-          mergeUnlessNeck(basins, label, neighborLabel, distance, maxNeckRatio);
-        const neighborDistance = distances[neighbor];
-        if (neighborDistance <= highestDistance) continue;
-        highestDistance = neighborDistance;
-        label = basins[neighborLabel].parent;
-        if (neighborDistance > distance) ridgeDistances[index] = ridgeDistances[neighbor];
-      }
-      if (highestDistance <= distance)
-        ridgeDistances[index] = findDiagonalRidge(distances, ridgeDistances, index, width);
+      const horizontal = distances[index - 1] >= distances[index + 1] ? index - 1 : index + 1;
+      const vertical = distances[index - width] >= distances[index + width] ? index - width : index + width;
+      const highest = distances[horizontal] > distances[vertical] ? horizontal : vertical;
+      const uphill = distances[highest] > distance ? highest : findHigherDiagonal(distances, index, width);
+      ridgeDistances[index] = ridgeDistances[uphill];
+
+      let label = basins[labels[highest]].parent;
       if (label === 0) {
         label = basins.length;
         basins.push({ parent: label, peak: distance });
       }
       labels[index] = label;
+      for (let side = 0; side < 4; side++) {
+        const otherLabel = labels[index + offsets[side]];
+        if (otherLabel !== 0 && otherLabel !== label)
+          mergeUnlessNeck(basins, label, otherLabel, distance, maxNeckRatio);
+      }
     }
   }
   return { labels, basins, ridgeDistances };
