@@ -3,7 +3,6 @@ import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
@@ -12,6 +11,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 import "./global.css";
 import { ImageRendererProvider } from "./src/components/ImageRendererProvider";
+import { SheetHost } from "./src/components/SheetHost";
 import { ToastHost } from "./src/components/ToastHost";
 import { ServicesContext } from "./src/hooks/useServices";
 import { StoresContext } from "./src/hooks/useStores";
@@ -43,9 +43,9 @@ export default function App({ services }) {
         <ServicesContext value={services}>
           <StoresContext value={stores}>
             <ImageRendererProvider>
-              <PortalProvider>
+              <SheetHost>
                 <AppNavigator />
-              </PortalProvider>
+              </SheetHost>
               <ToastHost />
             </ImageRendererProvider>
           </StoresContext>

@@ -1,7 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { useLastSavedRecord } from "../hooks/useSaveRecord";
 import { Button } from "./Button";
 
-/** The Save button of a finished result. It becomes a confirmation once `isSaved`. Other props go to the Button. */
+/** The Save button of a finished result. Once `isSaved`, it opens the record. Other props go to the Button. */
 export function SaveButton({ isSaved, className, ...props }) {
-  if (isSaved) return <Button label="Saved" icon="checkmark" variant="tinted" className={className} disabled />;
-  return <Button label="Save" className={className} {...props} />;
+  const navigation = useNavigation();
+  const record = useLastSavedRecord();
+  if (!isSaved || !record) return <Button label="Save" className={className} {...props} />;
+
+  return (
+    <Button
+      label="View"
+      aria-label="View saved record"
+      icon="checkmark"
+      variant="tinted"
+      className={className}
+      onPress={() => navigation.navigate("RecordDetail", { recordId: record.id })}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useMemo, useState } from "react";
 import { createDefaultName } from "../core/records/describeRecord";
 import { useHaptics } from "../hooks/useHaptics";
 import { SaveRecordContext } from "../hooks/useSaveRecord";
@@ -10,6 +10,7 @@ import { SaveSheet } from "./SaveSheet";
 /** Provides useSaveRecord for the tool `toolId`. Typed text is kept when the sheet closes without saving. */
 export function SaveRecordProvider({ toolId, children }) {
   const [request, setRequest] = useState(null);
+  const [lastRecordId, setLastRecordId] = useState(null);
   const [typedFields, setTypedFields] = useState({});
   const saveRecord = useRecords((state) => state.saveRecord);
   const unitSystem = useSettings((settings) => settings.unitSystem);
@@ -20,9 +21,13 @@ export function SaveRecordProvider({ toolId, children }) {
   const playHaptic = useHaptics();
   const showToast = useToast();
 
-  const openSaveSheet = useCallback(
-    (draft) => setRequest({ draft: { ...draft, toolId }, defaultName: createDefaultName(toolId, Date.now()) }),
-    [toolId],
+  const context = useMemo(
+    () => ({
+      lastRecordId,
+      openSaveSheet: (draft) =>
+        setRequest({ draft: { ...draft, toolId }, defaultName: createDefaultName(toolId, Date.now()) }),
+    }),
+    [toolId, lastRecordId],
   );
 
   async function handleSave({ newProjectName, ...fields }) {
@@ -32,6 +37,7 @@ export function SaveRecordProvider({ toolId, children }) {
     const record = await saveRecord({ ...result, ...fields, projectId, unitSystem, snapshotUri });
     setRequest(null);
     setTypedFields({});
+    setLastRecordId(record.id);
     playHaptic("success");
     showToast({ message: "Saved to History", tone: "success" });
     onSaved?.(record);
@@ -41,7 +47,7 @@ export function SaveRecordProvider({ toolId, children }) {
   const defaultFields = { note: "", projectId: lastProject?.id ?? null, newProjectName: null };
 
   return (
-    <SaveRecordContext value={openSaveSheet}>
+    <SaveRecordContext value={context}>
       {children}
       {request && (
         <SaveSheet

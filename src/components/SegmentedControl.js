@@ -6,8 +6,11 @@ import { useTheme } from "../hooks/useTheme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** `options` is [{value, label, icon}]. With icons, it is a mode row whose selection glows. */
-export function SegmentedControl({ label, options, value, onChange, className }) {
+/**
+ * `options` is [{value, label, icon}]. With icons, it is a mode row whose selection glows.
+ * Set `isContentSized` in a row: on a phone, unlike in a browser, growing segments take the row's whole width.
+ */
+export function SegmentedControl({ label, options, value, onChange, isContentSized = false, className }) {
   const playHaptic = useHaptics();
 
   function handleSelect(option) {
@@ -19,13 +22,19 @@ export function SegmentedControl({ label, options, value, onChange, className })
   return (
     <View role="radiogroup" aria-label={label} className={clsx("flex-row rounded-field bg-track", className)}>
       {options.map((option) => (
-        <Segment key={option.label} option={option} isSelected={option.value === value} onSelect={handleSelect} />
+        <Segment
+          key={option.label}
+          option={option}
+          isSelected={option.value === value}
+          isContentSized={isContentSized}
+          onSelect={handleSelect}
+        />
       ))}
     </View>
   );
 }
 
-function Segment({ option, isSelected, onSelect }) {
+function Segment({ option, isSelected, isContentSized, onSelect }) {
   const { colors, accent, isDark } = useTheme();
   const isCompact = useIsCompact();
   const selectedTone = isDark ? "primary" : "accent";
@@ -37,7 +46,11 @@ function Segment({ option, isSelected, onSelect }) {
       aria-label={option.label}
       aria-checked={isSelected}
       onPress={() => onSelect(option)}
-      className={clsx("min-h-11 min-w-11 grow p-[3px] active:opacity-60", option.icon && "basis-0")}
+      className={clsx(
+        "min-h-11 min-w-11 p-[3px] active:opacity-60",
+        !isContentSized && "grow",
+        option.icon && "basis-0",
+      )}
     >
       <View
         className="grow items-center justify-center rounded-[10px] px-2 py-1"

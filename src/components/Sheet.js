@@ -1,6 +1,7 @@
 import { Portal } from "@gorhom/portal";
 import { use, useEffect, useId, useRef } from "react";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useStores } from "../hooks/useStores";
 import { AccentContext } from "../hooks/useTheme";
 import { IconButton } from "./IconButton";
 import { CLOSE_DURATION_MS, SheetSurface } from "./SheetSurface";
@@ -16,13 +17,18 @@ export function Sheet({ title, header, isLocked = false, onClose, children }) {
   const surfaceRef = useRef(null);
   const isOpenRef = useRef(true);
   const group = use(AccentContext);
+  const { openSheetCount } = useStores();
   // The portal host renders all open sheets as one array.
   const portalKey = useId();
 
   useEffect(() => {
     Keyboard.dismiss();
-    return () => Keyboard.dismiss();
-  }, []);
+    openSheetCount.setState((count) => count + 1);
+    return () => {
+      Keyboard.dismiss();
+      openSheetCount.setState((count) => count - 1);
+    };
+  }, [openSheetCount]);
 
   useEffect(() => {
     if (Platform.OS !== "android") return undefined;

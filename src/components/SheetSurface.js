@@ -7,6 +7,7 @@ import { useTheme } from "../hooks/useTheme";
 import { MAX_CONTENT_WIDTH_PT, RADII_PT } from "../theme/tokens";
 
 export const CLOSE_DURATION_MS = 220;
+const DRAG_THRESHOLDS_PT = [-10, 10];
 
 /** The backdrop and draggable surface of a Sheet. After `ref.closeSurface()`, it slides out and takes no input. */
 export function SheetSurface({ ref, isLocked, onClose, children }) {
@@ -38,6 +39,9 @@ export function SheetSurface({ ref, isLocked, onClose, children }) {
         topInset={insets.top + 8}
         keyboardBlurBehavior="restore"
         enableBlurKeyboardOnGesture
+        // Without these, the sheet takes horizontal drags from its sliders and chip rows on Android.
+        activeOffsetY={DRAG_THRESHOLDS_PT}
+        failOffsetX={DRAG_THRESHOLDS_PT}
         enablePanDownToClose={!isLocked}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH_PT) / 2) }}
         backgroundStyle={{
@@ -49,7 +53,7 @@ export function SheetSurface({ ref, isLocked, onClose, children }) {
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View aria-modal className="gap-3 px-4" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
+          <View className="gap-3 px-4" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
             {children}
           </View>
         </BottomSheetScrollView>

@@ -6,7 +6,7 @@ const OPTIONS = [
   { value: "imperial", label: "Imperial" },
 ];
 
-export function UnitSystemControl({ className }) {
+export function UnitSystemControl(props) {
   const unitSystem = useSettings((settings) => settings.unitSystem);
   const updateSettings = useUpdateSettings();
   return (
@@ -15,7 +15,7 @@ export function UnitSystemControl({ className }) {
       options={OPTIONS}
       value={unitSystem}
       onChange={(value) => updateSettings({ unitSystem: value })}
-      className={className}
+      {...props}
     />
   );
 }

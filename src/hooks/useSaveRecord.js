@@ -1,4 +1,5 @@
 import { createContext, use } from "react";
+import { useRecord } from "./useStores";
 
 export const SaveRecordContext = createContext(null);
 
@@ -10,5 +11,10 @@ export const SaveRecordContext = createContext(null);
  * - `onSaved(record)`: called after the record is stored.
  */
 export function useSaveRecord() {
-  return use(SaveRecordContext);
+  return use(SaveRecordContext).openSaveSheet;
+}
+
+/** Returns the record that this tool saved last, unless it has been deleted. */
+export function useLastSavedRecord() {
+  return useRecord(use(SaveRecordContext).lastRecordId);
 }

@@ -1,3 +1,4 @@
+import { createStore } from "zustand";
 import { createDefaultSettings, settingsSchema } from "../core/settings/settingsSchema";
 import { createDocumentStore } from "./createDocumentStore";
 import { createProjectsStore } from "./createProjectsStore";
@@ -19,6 +20,7 @@ export function createStores(services) {
     records: createRecordsStore(services),
     projects: createProjectsStore(services),
     toasts: createToastsStore(),
+    openSheetCount: createStore(() => 0),
 
     /** Returns the store for a tool's own {key, schema, defaultValue} definition, loading it on first use. */
     getDocumentStore(definition) {

@@ -1,6 +1,8 @@
 import { METERS_PER_FOOT, METERS_PER_INCH } from "./unitFactors.js";
 
 const MAX_TEXT_LENGTH = 60;
+const MAX_CORRECTION_FRACTION = 0.3;
+const TAPE_UNIT_SYMBOLS = { metric: ["cm", "mm"], imperial: ["in"] };
 
 const INCH = { sizeM: METERS_PER_INCH, isImperial: true, pattern: /^("|in|ins|inch|inches)$/ };
 const FOOT = { sizeM: METERS_PER_FOOT, isImperial: true, pattern: /^('|ft|foot|feet)$/, subunit: INCH };
@@ -34,6 +36,17 @@ export function parseLength(text, unitSystem) {
     previousUnit = unit;
   }
   return Number.isFinite(lengthM) ? lengthM : null;
+}
+
+/**
+ * Like parseLength, for a correction to `measuredM`. A number without a unit is read in the tape's smaller units
+ * when that agrees with the measurement, so "31 3/8" over 0.8 m is inches.
+ */
+export function parseCorrectedLength(text, unitSystem, measuredM) {
+  const candidatesM = TAPE_UNIT_SYMBOLS[unitSystem].map((symbol) => parseLength(`${text} ${symbol}`, unitSystem));
+  const isNearMeasurement = (lengthM) =>
+    lengthM !== null && Math.abs(lengthM / measuredM - 1) <= MAX_CORRECTION_FRACTION;
+  return candidatesM.find(isNearMeasurement) ?? parseLength(text, unitSystem);
 }
 
 function normalizeText(text) {

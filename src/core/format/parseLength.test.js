@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { formatLength } from "./formatLength.js";
-import { parseLength } from "./parseLength.js";
+import { parseCorrectedLength, parseLength } from "./parseLength.js";
 
 const PROPERTY_OPTIONS = { seed: 11, numRuns: 500 };
 
@@ -51,6 +51,17 @@ test.each([
     expect(Math.abs((parseLength(text, unitSystem) ?? NaN) - lengthM)).toBeLessThanOrEqual(toleranceM + 1e-9);
   });
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test.each([
+  ["31 3/8", "imperial", 0.796925],
+  ["2.5", "imperial", 0.762],
+  ["79,7", "metric", 0.797],
+  ["797", "metric", 0.797],
+  ["4.7", "metric", 4.7],
+  ["80 m", "metric", 80],
+])("reads %s in %s over a measured 0.8 m as %d m", (text, unitSystem, expectedM) => {
+  expect(parseCorrectedLength(text, unitSystem, 0.8)).toBeCloseTo(expectedM, 9);
 });
 
 test("returns a finite non-negative length or null for any text", () => {

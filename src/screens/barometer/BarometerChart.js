@@ -29,7 +29,13 @@ export function BarometerChart({ reading }) {
         <Text variant="overline" tone="secondary" className="min-w-16 flex-1">
           {isPressure ? "Last 3 hours" : "Last minute"}
         </Text>
-        <SegmentedControl label="Chart" options={CHART_OPTIONS} value={chartKind} onChange={setChartKind} />
+        <SegmentedControl
+          isContentSized
+          label="Chart"
+          options={CHART_OPTIONS}
+          value={chartKind}
+          onChange={setChartKind}
+        />
       </View>
       {isPressure ? <PressureChart reading={reading} /> : <AltitudeChart reading={reading} />}
     </Card>

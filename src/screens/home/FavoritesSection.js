@@ -84,6 +84,7 @@ function FavoriteTile({ tool }) {
       onTap={() => navigation.navigate(tool.id)}
       onTouchesDown={() => setIsPressed(true)}
       onTouchesUp={() => setIsPressed(false)}
+      onTouchCancel={() => setIsPressed(false)}
     >
       <View
         accessible

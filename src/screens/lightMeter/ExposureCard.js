@@ -31,11 +31,11 @@ export function ExposureCard({ ev100 }) {
 
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
         <Solution label={PARAMETER_LABELS[setup.solvedParameter]} text={formatSolution(ev100, setup)} />
         <SegmentedControl
           label="Setting to calculate"
-          className="grow"
+          isContentSized
           options={PARAMETER_OPTIONS}
           value={setup.solvedParameter}
           onChange={(solvedParameter) => updateSetup({ solvedParameter })}

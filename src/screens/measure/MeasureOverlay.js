@@ -62,11 +62,13 @@ function Layer({ projection, name, widthPt = 0, ...pathProps }) {
 
 function Reticle({ reticle, poseValue }) {
   const projection = useDerivedValue(() => ({ paths: { reticle: projectReticle(reticle, poseValue.get()) } }));
+  // A group's opacity would make Android allocate a full-screen bitmap on every frame.
+  const opacity = reticle.isOnTarget ? 1 : 0.45;
   return (
-    <G opacity={reticle.isOnTarget ? 1 : 0.45}>
-      <Layer projection={projection} name="reticle" stroke="#000000" strokeOpacity={0.3} widthPt={5} />
-      <Layer projection={projection} name="reticle" stroke="#FFFFFF" widthPt={2.8} />
-    </G>
+    <>
+      <Layer projection={projection} name="reticle" stroke="#000000" strokeOpacity={0.3 * opacity} widthPt={5} />
+      <Layer projection={projection} name="reticle" stroke="#FFFFFF" strokeOpacity={opacity} widthPt={2.8} />
+    </>
   );
 }
 

@@ -45,7 +45,7 @@ function ValueReadout({ headline, values, tone }) {
             size={fitReadoutSize(parts, availableWidth, maxSize)}
           />
         </View>
-        <UnitSystemControl />
+        <UnitSystemControl isContentSized />
       </View>
       <Text isNumeric variant="caption" weight="medium" tone="muted" className="pl-1">
         {headline.label}

@@ -25,7 +25,7 @@ export function MeasureStatus({ state, aimStore }) {
 }
 
 function getTrackingChip(state, hasTarget) {
-  if (isTraceStale(state)) return { label: "Tracking restarted. Your result is kept", icon: "checkmark-circle" };
+  if (isTraceStale(state)) return { label: "Result kept. Clear to measure again", icon: "checkmark-circle" };
   if (state.tracking.state !== "normal")
     return { label: TRACKING_MESSAGES[state.tracking.reason].status, tone: "warning" };
   if (!canAddPoint(state)) return null;

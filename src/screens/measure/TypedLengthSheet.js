@@ -6,7 +6,7 @@ import { useFormatOptions } from "../../hooks/useSettings";
 export function TypedLengthSheet({ value, onSubmit, onClose }) {
   const formatOptions = useFormatOptions();
   const field = {
-    ...createLengthField(formatOptions.unitSystem),
+    ...createLengthField(formatOptions.unitSystem, value.value),
     name: "lengthM",
     label: "Figure from your tape",
     placeholder: formatValue(value, formatOptions),

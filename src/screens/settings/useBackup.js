@@ -65,8 +65,7 @@ export function useBackup() {
       onProgress: trackProgress("Restoring"),
     });
     setProgress(null);
-    const message =
-      restoredCount > 0 ? `${formatCount(restoredCount, "record")} restored` : "Your records are already up to date";
+    const message = restoredCount > 0 ? `${formatCount(restoredCount, "record")} restored` : "Already up to date";
     showToast({ message, tone: "success" });
   }
 

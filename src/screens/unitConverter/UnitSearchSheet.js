@@ -20,15 +20,17 @@ export function UnitSearchSheet({ title, onClose, ...searchProps }) {
 function UnitSearch({ category, selectedUnit, onSelectUnit, children }) {
   const [query, setQuery] = useState("");
   const { height } = useWindowDimensions();
+  const isSearching = query.trim() !== "";
 
   // The sheet takes the height of its content, so a short list of results would drop behind the keyboard.
+  // The padding lets the end of a long list scroll clear of it.
   return (
-    <View className="gap-3" style={{ minHeight: height }}>
+    <View className="gap-3" style={{ minHeight: height, paddingBottom: isSearching ? height / 2 : 0 }}>
       <SearchField label="Search all units" value={query} onChangeText={setQuery} />
-      {query.trim() === "" ? (
-        children
-      ) : (
+      {isSearching ? (
         <SearchResults units={searchUnits(query, category)} selectedUnit={selectedUnit} onSelect={onSelectUnit} />
+      ) : (
+        children
       )}
     </View>
   );
