@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { CameraBusyScreen } from "../../components/CameraBusyScreen";
 import { Icon } from "../../components/Icon";
+import { SaveButton } from "../../components/SaveButton";
 import { Text } from "../../components/Text";
 import { ToolScreen } from "../../components/ToolScreen";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -55,16 +57,22 @@ function MedicalNotice() {
 }
 
 function Actions({ state: { phase, rateBpm }, onStart, onCancel }) {
-  const openSaveSheet = useSaveRecord();
-  const handleSave = () => openSaveSheet({ values: [{ label: "Heart rate", value: rateBpm, unit: "BPM" }] });
-
   if (phase === "stopped") return <Button label="Start" className="flex-1" onPress={onStart} />;
   if (phase === "failed") return <Button label="Try again" className="flex-1" onPress={onStart} />;
   if (phase !== "result") return <Button label="Cancel" variant="secondary" className="flex-1" onPress={onCancel} />;
+  return <ResultButtons rateBpm={rateBpm} onStart={onStart} />;
+}
+
+function ResultButtons({ rateBpm, onStart }) {
+  const openSaveSheet = useSaveRecord();
+  const [isSaved, setIsSaved] = useState(false);
+  const values = [{ label: "Heart rate", value: rateBpm, unit: "BPM" }];
+  const handleSave = () => openSaveSheet({ values, onSaved: () => setIsSaved(true) });
+
   return (
     <>
       <Button label="New reading" variant="secondary" className="flex-1" onPress={onStart} />
-      <Button label="Save" className="flex-1" onPress={handleSave} />
+      <SaveButton isSaved={isSaved} className="flex-1" onPress={handleSave} />
     </>
   );
 }

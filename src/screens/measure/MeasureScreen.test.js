@@ -13,7 +13,8 @@ import {
 } from "../../../test/renderApp";
 import * as measureState from "../../core/measure/measureState";
 
-const getReadout = () => screen.getByTestId("readout");
+// An open sheet hides the screen from accessibility queries.
+const getReadout = () => screen.getByTestId("readout", { includeHiddenElements: true });
 
 async function measureOneMeter() {
   const services = await openTool("Distance");
