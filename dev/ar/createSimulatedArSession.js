@@ -21,6 +21,7 @@ export function createSimulatedArSession(scenario) {
   function finishInitialization() {
     if (isCameraBusy) session.setTracking("unavailable", "timeout");
     else if (scenario.tracking === "limited") session.setTracking("limited", "excessiveMotion");
+    else if (scenario.tracking === "interrupted") session.setTracking("limited", "relocalizing");
     else if (scenario.tracking !== "initializing") session.setTracking("normal");
     isCameraBusy = false;
   }

@@ -29,6 +29,14 @@ export const SCENES = [
     },
   },
   {
+    query: "tracking=interrupted",
+    async run(page, capture) {
+      await openToolWithPermission(page, "Distance");
+      await waitForText(page, "Tracking interrupted");
+      await capture("interrupted");
+    },
+  },
+  {
     query: "tracking=unsupported",
     async run(page, capture) {
       await pressButton(page, "Distance");
