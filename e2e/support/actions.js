@@ -11,8 +11,11 @@ export function selectOption(page, name) {
   return pressButton(page, name, "radio");
 }
 
-export function enterText(page, label, text) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+export async function enterText(page, label, text) {
+  const input = page.getByLabel(label, { exact: true }).filter({ visible: true });
+  // Unlike fill, click waits for a sheet to stop moving.
+  await input.click();
+  await input.fill(text);
 }
 
 export function waitForText(page, text) {

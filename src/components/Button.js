@@ -13,7 +13,7 @@ export function Button({ label, variant = "primary", icon, isDisabled = false, i
   const color = useToneColor(tone);
   const backgroundColors = {
     primary: accent.fill,
-    tinted: isDark ? colors.background : colors.surface,
+    tinted: isDark ? accent.tint : colors.surface,
     plain: "transparent",
   };
 

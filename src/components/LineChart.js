@@ -37,7 +37,7 @@ function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGa
 
   const valueDomain = [Math.min(valueRange[0], ...values), Math.max(valueRange[1], ...values)];
   const scaleY = scaleLinear(valueDomain, [plotBottom, INSET_PT]);
-  const tickCount = Math.max(1.5, plotBottom / TICK_SPACING_PT);
+  const tickCount = Math.max(2.5, plotBottom / TICK_SPACING_PT);
   const ticks = timeLabels ? scaleY.nice(tickCount).ticks(tickCount) : [];
   const plotLeft = INSET_PT + LABEL_CHARACTER_WIDTH_PT * Math.max(0, ...ticks.map((tick) => String(tick).length));
   const scaleX = scaleLinear(timeRange, [plotLeft, width - INSET_PT]);

@@ -67,9 +67,11 @@ function layOutLabels(labels, segments, viewWidth) {
     if (isCrowded && lengthPt < MIN_CROWDED_EDGE_LENGTH_PT) return null;
 
     const frame = positionLabel(segment, getLabelWidth(text), viewWidth);
+    // A label that moved further than its own height would seem to belong to another edge.
+    const minY = frame.y - LABEL_HEIGHT_PT;
     while (isLabelOverlapping(frame, visibleFrames)) {
-      if (isCrowded) return null;
-      frame.y -= LABEL_HEIGHT_PT / 3;
+      if (isCrowded || frame.y <= minY) return null;
+      frame.y -= LABEL_HEIGHT_PT / 2;
     }
     visibleFrames.push(frame);
     return frame;
