@@ -1,5 +1,5 @@
 import { computePerimeter } from "../geometry/polygon.js";
-import { computeMedian, computeSum } from "../math/statistics.js";
+import { computeMedian, computeSum, computeWeightedMedian } from "../math/statistics.js";
 import { findEnclosures } from "./findEnclosures.js";
 import { JOIN_DISTANCE_M } from "./joinWalls.js";
 import { MAX_WALL_DISTANCE_M, measureWallCoverage } from "./measureWallCoverage.js";
@@ -40,7 +40,7 @@ export function buildFloorPlan(scan) {
     isClosed: areaSource === "walls",
     floorAreaM2: computeTotalArea(outlines),
     perimeterM: computeSum(outlines.map(computePerimeter)),
-    ceilingHeightM: computeCeilingHeight(walls),
+    ceilingHeightM: computeWeightedMedian(walls, ({ heightM }) => heightM, computeLength),
     ...measureWallFaces({ walls, openings, outlines }, toleranceM),
   };
 }
@@ -74,14 +74,4 @@ function isFullyEnclosed(walls, enclosedOutlines, floorOutline) {
   if (floorOutline.length > BOUNDING_RECTANGLE_CORNER_COUNT) return false;
   // The floor outline is missing or may be a bounding rectangle, so only the walls can show an open part.
   return computeOutsideFraction(walls, enclosedOutlines, JOIN_DISTANCE_M) <= MAX_OUTSIDE_WALL_FRACTION;
-}
-
-/** Returns the median of the wall heights, weighted by wall length. */
-function computeCeilingHeight(walls) {
-  let remainingLengthM = computeSum(walls.map(computeLength)) / 2;
-  for (const wall of [...walls].sort((a, b) => a.heightM - b.heightM)) {
-    remainingLengthM -= computeLength(wall);
-    if (remainingLengthM <= 0) return wall.heightM;
-  }
-  return 0;
 }

@@ -1,3 +1,4 @@
+import { computeOrientation } from "../geometry/outline.js";
 import { listPolygonEdges } from "../geometry/polygon.js";
 import {
   computeDistance,
@@ -41,14 +42,14 @@ export function sliceSegment({ start, end }, startFraction, endFraction) {
   return { start: interpolatePoints(start, end, startFraction), end: interpolatePoints(start, end, endFraction) };
 }
 
+/** Returns the segment from `center - direction * distance` to `center + direction * distance`. */
+export function createCenteredSegment(center, direction, distance) {
+  return { start: translatePoint(center, direction, -distance), end: translatePoint(center, direction, distance) };
+}
+
 /** Returns the segment of `length` with the midpoint and direction of `segment`. */
 export function resizeSegment(segment, length) {
-  const midpoint = computeMidpoint(segment);
-  const direction = computeDirection(segment);
-  return {
-    start: translatePoint(midpoint, direction, -length / 2),
-    end: translatePoint(midpoint, direction, length / 2),
-  };
+  return createCenteredSegment(computeMidpoint(segment), computeDirection(segment), length / 2);
 }
 
 /** Moves `segment` sideways. A positive `distance` moves a segment that points along +x toward +y. */
@@ -80,8 +81,8 @@ export function findNearestSegment(point, segments) {
 
 /** Returns the point where the infinite lines through two segments cross, or null if they are parallel. */
 export function findLineIntersection(a, b) {
-  const startSide = computeSide(a.start, b);
-  const endSide = computeSide(a.end, b);
+  const startSide = computeOrientation(b.start, b.end, a.start);
+  const endSide = computeOrientation(b.start, b.end, a.end);
   return startSide === endSide ? null : interpolatePoints(a.start, a.end, startSide / (startSide - endSide));
 }
 
@@ -96,10 +97,5 @@ export function computeSegmentDistance(a, b) {
 }
 
 function isCrossingLine({ start, end }, line) {
-  return computeSide(start, line) * computeSide(end, line) < 0;
-}
-
-/** Returns a value proportional to the signed distance of a point from the infinite line through a segment. */
-function computeSide({ x, y }, { start, end }) {
-  return (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+  return computeOrientation(line.start, line.end, start) * computeOrientation(line.start, line.end, end) < 0;
 }

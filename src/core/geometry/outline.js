@@ -29,7 +29,7 @@ export function isInsidePolygon(point, vertices) {
 }
 
 /** Returns twice the signed area of the triangle: positive when `point` is left of the line. */
-function computeOrientation(start, end, point) {
+export function computeOrientation(start, end, point) {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
 

@@ -1,4 +1,4 @@
-import { computeSum } from "../../math/statistics.js";
+import { computeSum, computeWeightedMedian } from "../../math/statistics.js";
 import { averagePixels, fillPixels } from "../raster/pixels.js";
 
 /**
@@ -31,12 +31,7 @@ export function sumEvidence(shapes) {
 
 /** Returns the evidence-weighted median of `property` over `shapes`, or 0 if there are none. */
 export function findTypicalValue(shapes, property) {
-  let remainingEvidence = sumEvidence(shapes) / 2;
-  for (const shape of [...shapes].sort((a, b) => a[property] - b[property])) {
-    remainingEvidence -= computeEvidence(shape);
-    if (remainingEvidence <= 0) return shape[property];
-  }
-  return 0;
+  return computeWeightedMedian(shapes, (shape) => shape[property], computeEvidence);
 }
 
 /** Returns a function that gives the fraction of a shape's area that `shapes` cover. */

@@ -1,5 +1,4 @@
-import { translatePoint } from "../../geometry/vector.js";
-import { computeTextAngleDeg } from "../segment.js";
+import { computeTextAngleDeg, createCenteredSegment } from "../segment.js";
 
 // Approximate advance widths of Inter SemiBold.
 const NARROW_CHARACTER_PATTERN = /[ .′/1]/g;
@@ -14,9 +13,6 @@ export function createLabel({ text, fontSizePt, center, direction }) {
   const radiusPt = 0.6 * fontSizePt;
   // The capsule's round ends extend past the text, so that they cover its corners.
   const halfAxisPt = (widthPt - radiusPt) / 2;
-  const axis = {
-    start: translatePoint(center, direction, -halfAxisPt),
-    end: translatePoint(center, direction, halfAxisPt),
-  };
+  const axis = createCenteredSegment(center, direction, halfAxisPt);
   return { text, fontSizePt, center, angleDeg: computeTextAngleDeg(direction), widthPt, axis, radiusPt };
 }

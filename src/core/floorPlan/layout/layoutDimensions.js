@@ -1,11 +1,11 @@
 import { formatLength } from "../../format/formatLength.js";
-import { translatePoint } from "../../geometry/vector.js";
 import { createPlanPoint } from "../planSpace.js";
 import {
   computeDirection,
   computeLength,
   computeMidpoint,
   computeSegmentDistance,
+  createCenteredSegment,
   offsetSegment,
   resizeSegment,
   sliceSegment,
@@ -105,10 +105,7 @@ function createLineDimension(line, text) {
   const gap = resizeSegment(line, label.widthPt + 2 * LABEL_GAP_PT);
   const { x, y } = computeDirection(line);
   const diagonal = createPlanPoint(x - y, x + y);
-  const ticks = [line.start, line.end].map((point) => ({
-    start: translatePoint(point, diagonal, -TICK_HALF_SIZE_PT),
-    end: translatePoint(point, diagonal, TICK_HALF_SIZE_PT),
-  }));
+  const ticks = [line.start, line.end].map((point) => createCenteredSegment(point, diagonal, TICK_HALF_SIZE_PT));
   const axis = resizeSegment(line, computeLength(line) - 2 * LINE_END_INSET_PT);
   return {
     label,
