@@ -3,6 +3,7 @@ import { area, line } from "d3-shape";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Path, Text as SvgText } from "react-native-svg";
+import { listValues } from "../core/sensors/samples";
 import { useLayoutSize } from "../hooks/useLayoutSize";
 import { useTheme } from "../hooks/useTheme";
 import { FONT_FAMILIES } from "../theme/tokens";
@@ -32,7 +33,7 @@ export function LineChart({ label, minHeight = 96, ...plotProps }) {
 function Plot({ width, height, samples, timeRange, valueRange, timeLabels, maxGap = Infinity, referenceValue }) {
   const { colors, accent } = useTheme();
   const visibleSamples = samples.filter(({ t }) => t >= timeRange[0] && t <= timeRange[1]);
-  const values = visibleSamples.map(({ v }) => v);
+  const values = listValues(visibleSamples);
   const plotBottom = height - (timeLabels ? TIME_AXIS_HEIGHT_PT : INSET_PT);
 
   const valueDomain = [Math.min(valueRange[0], ...values), Math.max(valueRange[1], ...values)];

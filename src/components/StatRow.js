@@ -1,9 +1,15 @@
 import { clsx } from "clsx";
 import { useWindowDimensions, View } from "react-native";
+import { formatValueParts } from "../core/format/formatValue";
 import { fitReadoutSize, Readout } from "./Readout";
 import { Text } from "./Text";
 
 const MAX_NUMBER_SIZE_PT = 22;
+
+/** Returns the `items` of a StatRow for the ValueItems in `values`. */
+export function createStatItems(values, formatOptions) {
+  return values.map((item) => ({ label: item.label, ...formatValueParts(item, formatOptions) }));
+}
 
 /** A card of side-by-side statistics. `items` is [{label, number, unit}]. */
 export function StatRow({ items }) {

@@ -1,11 +1,11 @@
 import { FormSheet } from "../../components/FormSheet";
 import { parseElevation } from "../../core/sensors/parseElevation";
-import { useServices } from "../../hooks/useServices";
+import { useDecimalSeparator } from "../../hooks/useDecimalSeparator";
 import { useSettings } from "../../hooks/useSettings";
 import { formatElevation } from "./barometerText";
 
 export function ElevationSheet({ elevationM, onSubmit, onClose }) {
-  const { locale } = useServices();
+  const decimalSeparator = useDecimalSeparator();
   const unitSystem = useSettings((settings) => settings.unitSystem);
   const field = {
     name: "elevationM",
@@ -14,7 +14,7 @@ export function ElevationSheet({ elevationM, onSubmit, onClose }) {
     hint: "Use a minus sign for a place below sea level.",
     keyboardType: "numbers-and-punctuation",
     autoCorrect: false,
-    parseText: (text) => parseElevation(text, { unitSystem, decimalSeparator: locale.getDecimalSeparator() }),
+    parseText: (text) => parseElevation(text, { unitSystem, decimalSeparator }),
   };
 
   return (

@@ -7,6 +7,7 @@ import { MAX_LEVEL_DB, MIN_LEVEL_DB } from "../../core/audio/createSoundLevelMet
 import { formatLevel } from "../../core/audio/formatSound";
 import { DANGEROUS_LEVEL_DB, getSoundComparison, LOUD_LEVEL_DB } from "../../core/audio/soundComparisons";
 import { computeMedian } from "../../core/math/statistics";
+import { listValues } from "../../core/sensors/samples";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { STATUS_COLORS } from "../../theme/tokens";
@@ -51,6 +52,6 @@ export function LevelGauge({ sessionStore, unit, isLive }) {
 
 function describeLevel({ isOverloaded, recentSamples }) {
   if (isOverloaded) return { text: "Overload", tone: "danger" };
-  const levelDb = computeMedian(recentSamples.slice(-COMPARISON_SAMPLE_COUNT).map(({ v }) => v));
+  const levelDb = computeMedian(listValues(recentSamples.slice(-COMPARISON_SAMPLE_COUNT)));
   return { text: getSoundComparison(levelDb), tone: findZone(levelDb)?.tone ?? "accent" };
 }

@@ -1,10 +1,9 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Readout } from "../../components/Readout";
-import { StatRow } from "../../components/StatRow";
+import { createStatItems, StatRow } from "../../components/StatRow";
 import { StatusChip } from "../../components/StatusChip";
 import { formatNumber } from "../../core/format/formatNumber";
-import { formatValueParts } from "../../core/format/formatValue";
 import { clampValue } from "../../core/math/numbers";
 import { formatRiseParts } from "../../core/sensors/levelReading";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -32,7 +31,7 @@ export function LevelInstrument({ levelStore, isHeld, width, height }) {
   const color = reading.isLevel ? STATUS_COLORS.success : accent.line;
   const rise = formatRiseParts(reading.slope, formatOptions.unitSystem);
   const statItems = [
-    ...listLevelValues(reading).map((item) => ({ label: item.label, ...formatValueParts(item, formatOptions) })),
+    ...createStatItems(listLevelValues(reading), formatOptions),
     // The unit is the label, because it does not fit beside the number on a narrow phone.
     { label: rise.unit, number: rise.number },
   ];

@@ -1,7 +1,7 @@
 import { FormSheet } from "../../components/FormSheet";
 import { getMaterialRates, TRADE_UNITS } from "../../core/materials/materialDefaults";
 import { MAX_COAT_COUNT, MAX_WASTE_PERCENT } from "../../core/settings/materialSettings";
-import { useServices } from "../../hooks/useServices";
+import { useDecimalSeparator } from "../../hooks/useDecimalSeparator";
 import { useUpdateSettings } from "../../hooks/useSettings";
 import { createNumberField } from "./createNumberField";
 
@@ -10,7 +10,7 @@ const CARTON_AREA_RANGE = { min: 0.01, max: 2000 };
 const COVERAGE_RANGE = { min: 0.1, max: 2000 };
 
 export function FlooringRateSheet({ settings, onClose }) {
-  const decimalSeparator = useServices().locale.getDecimalSeparator();
+  const decimalSeparator = useDecimalSeparator();
   const updateSettings = useUpdateSettings();
   const { areaSymbol, areaSizeM2 } = TRADE_UNITS[settings.unitSystem];
   const rates = getMaterialRates(settings);
@@ -36,7 +36,7 @@ export function FlooringRateSheet({ settings, onClose }) {
 }
 
 export function PaintRateSheet({ settings, onClose }) {
-  const decimalSeparator = useServices().locale.getDecimalSeparator();
+  const decimalSeparator = useDecimalSeparator();
   const updateSettings = useUpdateSettings();
   const { areaSymbol, paintUnitName, coverageSizeM2PerL } = TRADE_UNITS[settings.unitSystem];
   const rates = getMaterialRates(settings);

@@ -4,11 +4,10 @@ import { Card } from "../../components/Card";
 import { Gauge } from "../../components/Gauge";
 import { LineChart } from "../../components/LineChart";
 import { fitReadoutSize, Readout } from "../../components/Readout";
-import { StatRow } from "../../components/StatRow";
+import { createStatItems, StatRow } from "../../components/StatRow";
 import { StatusChip } from "../../components/StatusChip";
 import { Text } from "../../components/Text";
 import { formatNumber } from "../../core/format/formatNumber";
-import { formatValueParts } from "../../core/format/formatValue";
 import { ALERT_THRESHOLD_UT } from "../../core/sensors/createMetalDetector";
 import { listValues } from "../../core/sensors/samples";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -35,12 +34,7 @@ export function MetalInstrument({ metalStore }) {
         <FieldGauge reading={reading} maxFieldUT={Math.max(...listValues(trace))} />
         <StatusChip {...SIGNAL_STATUSES[signal]} isOverlay={isAlert} />
       </View>
-      <StatRow
-        items={listMetalValues(reading).map((item) => ({
-          label: item.label,
-          ...formatValueParts(item, formatOptions),
-        }))}
-      />
+      <StatRow items={createStatItems(listMetalValues(reading), formatOptions)} />
       <Card title="Last 10 seconds" className="grow">
         <LineChart
           label="Chart of the field strength over the last 10 seconds"

@@ -3,10 +3,9 @@ import { ListGroup, ListRow } from "../../components/List";
 import { RecordIcon } from "../../components/RecordIcon";
 import { Text } from "../../components/Text";
 import { formatRgb } from "../../core/records/describeRecord";
-import { createFileName } from "../../core/text/createFileName";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useImageRenderer } from "../../hooks/useImageRenderer";
-import { useServices } from "../../hooks/useServices";
+import { useShareJpeg } from "../../hooks/useShareJpeg";
 import { useWriteErrorToast } from "../../hooks/useToast";
 import { PaletteStrip } from "./PaletteStrip";
 
@@ -14,14 +13,14 @@ const IMAGE_WIDTH_PT = 400;
 
 /** Returns [sharePalette, isSharing]. `sharePalette` shares one image with the color and codes of each of `records`. */
 export function useSharePalette(projectName, records) {
-  const { sharing } = useServices();
+  const shareJpeg = useShareJpeg();
   const renderImage = useImageRenderer();
   const showWriteError = useWriteErrorToast();
   const title = `${projectName} palette`;
 
   async function sharePalette() {
     const uri = await renderImage({ width: IMAGE_WIDTH_PT, content: <PaletteCard title={title} records={records} /> });
-    await sharing.shareFile({ uri, fileName: createFileName(title, "jpg"), mimeType: "image/jpeg" });
+    await shareJpeg(uri, title);
   }
 
   return useAsyncAction(sharePalette, () => showWriteError("Couldn't share"));

@@ -6,6 +6,7 @@ import { createFileName } from "../../core/text/createFileName";
 import { useImageRenderer } from "../../hooks/useImageRenderer";
 import { useServices } from "../../hooks/useServices";
 import { useFormatOptions } from "../../hooks/useSettings";
+import { useShareJpeg } from "../../hooks/useShareJpeg";
 import { AccentContext } from "../../hooks/useTheme";
 import { getTool } from "../../tools/catalog";
 import { RecordMedia } from "./RecordMedia";
@@ -18,13 +19,14 @@ export function useShareFormats(record) {
   const { files, sharing } = useServices();
   const formatOptions = useFormatOptions();
   const renderImage = useImageRenderer();
+  const shareJpeg = useShareJpeg();
 
   async function shareImage() {
     const hasSnapshot = record.snapshotPath !== null && files.hasFile(record.snapshotPath);
     const photo = hasSnapshot ? await measurePhoto(files.getUri(record.snapshotPath)) : null;
     const content = <ShareCard record={record} hasPhoto={photo !== null} />;
     const uri = await renderImage({ width: IMAGE_WIDTH_PT, photo, content });
-    await sharing.shareFile({ uri, fileName: createFileName(record.name, "jpg"), mimeType: "image/jpeg" });
+    await shareJpeg(uri, record.name);
   }
 
   function shareText() {

@@ -8,11 +8,11 @@ import { ListGroup, ListRow } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { SaveButton } from "../../components/SaveButton";
 import { Screen } from "../../components/Screen";
-import { StatRow } from "../../components/StatRow";
+import { createStatItems, StatRow } from "../../components/StatRow";
 import { UnitSystemControl } from "../../components/UnitSystemControl";
 import { UnsavedResultGuard } from "../../components/UnsavedResultGuard";
 import { createRoomDraft } from "../../core/floorPlan/createRoomDraft";
-import { formatValue, formatValueParts } from "../../core/format/formatValue";
+import { formatValue } from "../../core/format/formatValue";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFormatOptions } from "../../hooks/useSettings";
 import { PlanCard } from "./PlanCard";
@@ -80,9 +80,7 @@ export function FloorPlanScreen({ plan, onScanAgain }) {
 function PlanFigures({ values, roomPlan }) {
   const navigation = useNavigation();
   const formatOptions = useFormatOptions();
-  const stats = values
-    .slice(0, STAT_COUNT)
-    .map((item) => ({ label: item.label, ...formatValueParts(item, formatOptions) }));
+  const stats = createStatItems(values.slice(0, STAT_COUNT), formatOptions);
   useAnnouncement(`${values[0].label} ${formatValue(values[0], formatOptions)}`);
 
   return (

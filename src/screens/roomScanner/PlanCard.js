@@ -4,6 +4,7 @@ import { layoutFloorPlan } from "../../core/floorPlan/layout/layoutFloorPlan";
 import { formatLength } from "../../core/format/formatLength";
 import { formatCount } from "../../core/format/formatNumber";
 import { computeDistance } from "../../core/geometry/vector";
+import { countOpenings } from "../../core/materials/roomQuantities";
 import { useFormatOptions } from "../../hooks/useSettings";
 import { useTheme } from "../../hooks/useTheme";
 import { MAX_CONTENT_WIDTH_PT } from "../../theme/tokens";
@@ -39,8 +40,8 @@ export function PlanCard({ plan, isEnlarged }) {
   );
 }
 
-function describePlan({ walls, openings }, formatOptions) {
-  const countOpenings = (kind) => formatCount(openings.filter((opening) => opening.kind === kind).length, kind);
-  const lengths = walls.map(({ start, end }) => formatLength(computeDistance(start, end), formatOptions));
-  return `Floor plan with ${countOpenings("door")} and ${countOpenings("window")}. Walls: ${lengths.join(", ")}`;
+function describePlan(plan, formatOptions) {
+  const formatOpeningCount = (kind) => formatCount(countOpenings(plan, kind), kind);
+  const lengths = plan.walls.map(({ start, end }) => formatLength(computeDistance(start, end), formatOptions));
+  return `Floor plan with ${formatOpeningCount("door")} and ${formatOpeningCount("window")}. Walls: ${lengths.join(", ")}`;
 }

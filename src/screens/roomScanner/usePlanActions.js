@@ -1,15 +1,14 @@
 import { useState } from "react";
 import { createDefaultName } from "../../core/records/describeRecord";
-import { createFileName } from "../../core/text/createFileName";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useSaveRecord } from "../../hooks/useSaveRecord";
-import { useServices } from "../../hooks/useServices";
+import { useShareJpeg } from "../../hooks/useShareJpeg";
 import { useWriteErrorToast } from "../../hooks/useToast";
 import { usePlanImage } from "./usePlanImage";
 
 /** Returns {isSaved, savePlan, sharePlan} for a floor `plan` and its record `draft`. */
 export function usePlanActions(plan, draft) {
-  const { sharing } = useServices();
+  const shareJpeg = useShareJpeg();
   const openSaveSheet = useSaveRecord();
   const renderPlanImage = usePlanImage(plan);
   const showWriteError = useWriteErrorToast();
@@ -18,7 +17,7 @@ export function usePlanActions(plan, draft) {
   async function shareImage() {
     const uri = await renderPlanImage(draft.values);
     const title = savedRecord?.name ?? createDefaultName("roomScanner", Date.now());
-    await sharing.shareFile({ uri, fileName: createFileName(title, "jpg"), mimeType: "image/jpeg" });
+    await shareJpeg(uri, title);
   }
 
   function savePlan() {

@@ -5,8 +5,8 @@ import { Section } from "../../components/Section";
 import { Text } from "../../components/Text";
 import { formatUnitValue, roundPrecisely, roundResult } from "../../core/units/formatConversion";
 import { getUnit } from "../../core/units/unitCategories";
+import { useDecimalSeparator } from "../../hooks/useDecimalSeparator";
 import { useSettings } from "../../hooks/useSettings";
-import { useDecimalSeparator } from "./useDecimalSeparator";
 import { useRecentConversions } from "./useRecentConversions";
 
 export function RecentConversions({ onRestore }) {

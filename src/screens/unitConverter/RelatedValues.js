@@ -2,8 +2,8 @@ import { ListGroup, ListRow } from "../../components/List";
 import { Section } from "../../components/Section";
 import { formatUnitValue, roundResult } from "../../core/units/formatConversion";
 import { listRelatedValues } from "../../core/units/listRelatedValues";
+import { useDecimalSeparator } from "../../hooks/useDecimalSeparator";
 import { useSettings } from "../../hooks/useSettings";
-import { useDecimalSeparator } from "./useDecimalSeparator";
 
 /** Shows `input` in other units. A tap on a row calls `onSelectUnit` with its unit id. */
 export function RelatedValues({ input, fromUnit, toUnit, onSelectUnit }) {

@@ -13,10 +13,10 @@ import {
 } from "../../core/units/formatConversion";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCopyText } from "../../hooks/useCopyText";
+import { useDecimalSeparator } from "../../hooks/useDecimalSeparator";
 import { useIsCompact } from "../../hooks/useIsCompact";
 import { useFormatOptions } from "../../hooks/useSettings";
 import { UnitButton } from "./UnitButton";
-import { useDecimalSeparator } from "./useDecimalSeparator";
 import { useValueSize } from "./useValueSize";
 
 /** `output` is undefined while there is no result. The card is equally tall with and without one. */

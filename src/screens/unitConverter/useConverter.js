@@ -8,9 +8,9 @@ import {
   swapDraft,
 } from "../../core/units/conversionDraft";
 import { getUnit, getUnitCategory, UNIT_CATEGORIES } from "../../core/units/unitCategories";
+import { useDecimalSeparator } from "../../hooks/useDecimalSeparator";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useIsActive } from "../../hooks/useIsActive";
-import { useDecimalSeparator } from "./useDecimalSeparator";
 import { useRecentConversions } from "./useRecentConversions";
 
 /**

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useServices } from "../../hooks/useServices";
+import { useServices } from "./useServices";
 
 /** Reading the locale is a synchronous native call, so it is not repeated on each keystroke. */
 export function useDecimalSeparator() {
