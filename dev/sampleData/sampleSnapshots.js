@@ -11,7 +11,7 @@ import { measureTrace } from "../../src/core/measure/trace";
 import { createDefaultSettings } from "../../src/core/settings/settingsSchema";
 import { MeasureOverlay } from "../../src/screens/measure/MeasureOverlay";
 import { PlanDrawing } from "../../src/screens/roomScanner/PlanDrawing";
-import { createTheme } from "../../src/theme/createTheme";
+import { PRINT_THEME } from "../../src/theme/createTheme";
 import { createPose } from "../ar/createPose";
 import { drawRoom } from "../ar/drawRoom";
 import { getAimAngles } from "../ar/roomLayout.mjs";
@@ -42,7 +42,7 @@ export function renderTraceSnapshot(trace, focalLengthPt) {
 /** Resolves to the URI of a JPEG of a floor plan. */
 export function renderPlanSnapshot(plan) {
   const layout = layoutFloorPlan(plan, { widthPt: 420, maxHeightPt: 360, formatOptions: FORMAT_OPTIONS });
-  return captureElement(<PlanDrawing layout={layout} theme={createTheme("light", "measurement")} />);
+  return captureElement(<PlanDrawing layout={layout} theme={PRINT_THEME} />);
 }
 
 /** The app has not started yet, so `element` renders in a root of its own, off screen. */

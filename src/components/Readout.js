@@ -8,10 +8,15 @@ export function fitReadoutSize({ number, unit = "" }, widthPt, maxSize) {
   return Math.min(maxSize, Math.floor(widthPt / (characterCount * CHARACTER_WIDTH_EM)));
 }
 
+/** Returns the {lineHeight, letterSpacing, unitSize} in points of a Readout of `size`. */
+export function computeReadoutMetrics(size) {
+  return { lineHeight: Math.round(size * 1.2), letterSpacing: -size * 0.03, unitSize: Math.max(12, size * 0.45) };
+}
+
 /** A large number with a smaller, muted unit. `size` is in points. Degree and percent signs keep the number's style. */
 export function Readout({ number, unit = "", size = 40, tone = "primary", unitTone = "secondary", ...props }) {
   // Android applies a nested line height to the whole line, so the unit repeats the number's.
-  const lineHeight = Math.round(size * 1.2);
+  const { lineHeight, letterSpacing, unitSize } = computeReadoutMetrics(size);
   const isInlineUnit = unit === "°" || unit === "%" || unit === "";
   return (
     <Text
@@ -20,7 +25,7 @@ export function Readout({ number, unit = "", size = 40, tone = "primary", unitTo
       tone={tone}
       numberOfLines={1}
       allowFontScaling={false}
-      style={{ fontSize: size, lineHeight, maxHeight: lineHeight + 2, letterSpacing: -size * 0.03 }}
+      style={{ fontSize: size, lineHeight, maxHeight: lineHeight + 2, letterSpacing }}
       {...props}
     >
       {isInlineUnit ? number + unit : number}
@@ -29,7 +34,7 @@ export function Readout({ number, unit = "", size = 40, tone = "primary", unitTo
           weight="semibold"
           tone={unitTone}
           allowFontScaling={false}
-          style={{ fontSize: Math.max(12, size * 0.45), lineHeight, letterSpacing: 0 }}
+          style={{ fontSize: unitSize, lineHeight, letterSpacing: 0 }}
         >
           {` ${unit}`}
         </Text>

@@ -6,7 +6,7 @@ import { computeImageRect } from "../core/geometry/imageFit";
 import { useImageZoom } from "../hooks/useImageZoom";
 import { useViewSize } from "../hooks/useViewSize";
 
-const ZOOM_STEP_FACTOR = 1.5;
+export const ZOOM_STEP_FACTOR = 1.5;
 const PAN_STEP_PT = 120;
 // A covering photo extends under the header and the panel, and must be able to move clear of them.
 const COVER_OVERSCROLL_PT = 200;

@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 import { readReportImages } from "../core/export/readReportImages";
 import { REPORT_PAGES } from "../core/export/reportPage";
-import { createTheme } from "../theme/createTheme";
+import { PRINT_THEME } from "../theme/createTheme";
 import { useServices } from "./useServices";
 import { useSettings } from "./useSettings";
 import { useToast } from "./useToast";
 
 const MAX_REPORT_RECORD_COUNT = 500;
-const REPORT_THEME = createTheme("light", "measurement");
 
 /**
  * Returns {shareReport, progress, cancelReport} for a PDF of `records`. `progress` is the fraction of the images that
@@ -44,7 +43,7 @@ export function useReportExport(title, records) {
     }
 
     setProgress(1);
-    const html = buildReportHtml(records, { title, nowMs: Date.now(), settings, theme: REPORT_THEME, fonts, images });
+    const html = buildReportHtml(records, { title, nowMs: Date.now(), settings, theme: PRINT_THEME, fonts, images });
     return printer.printToFile({ html, title, page: REPORT_PAGES[settings.unitSystem] });
   }
 

@@ -10,3 +10,6 @@ export function createTheme(colorScheme, group) {
     accent: { fill, line, glow, text: isDark ? glow : textOnLight, tint: `${line}${isDark ? "2E" : "1C"}` },
   };
 }
+
+/** Reports and plans are printed and sent to clients, so they are dark on white in either color scheme. */
+export const PRINT_THEME = createTheme("light", "measurement");

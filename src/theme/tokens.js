@@ -55,6 +55,9 @@ export const FONT_FAMILIES = {
   bold: "Inter_700Bold",
 };
 
+/** Half the height of Inter's digits. A baseline this far below a point centers SVG text on it on every platform. */
+export const BASELINE_OFFSET_EM = 0.36;
+
 /** [font size, line height] */
 export const TYPE_SCALE_PT = {
   title: [32, 40],

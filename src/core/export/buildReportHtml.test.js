@@ -1,6 +1,6 @@
 import { createAreaRecord, createScanRecord, createSwatchRecord } from "../../../test/recordKinds";
 import { createRecord } from "../../../test/records";
-import { createTheme } from "../../theme/createTheme";
+import { PRINT_THEME } from "../../theme/createTheme";
 import { createDefaultSettings } from "../settings/settingsSchema";
 import { buildReportHtml } from "./buildReportHtml";
 
@@ -11,7 +11,7 @@ function buildHtml(records, overrides) {
     title: "Maple Street",
     nowMs: new Date(2027, 0, 9).getTime(),
     settings: createDefaultSettings("metric"),
-    theme: createTheme("light", "measurement"),
+    theme: PRINT_THEME,
     fonts: [],
     images: new Map(),
     ...overrides,

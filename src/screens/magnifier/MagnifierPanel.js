@@ -4,9 +4,8 @@ import { PanelButton } from "../../components/PanelButton";
 import { PanelHint } from "../../components/PanelHint";
 import { SaveButton } from "../../components/SaveButton";
 import { SliderRow } from "../../components/SliderRow";
+import { ZOOM_STEP_FACTOR } from "../../components/ZoomableImage";
 import { convertToSliderPosition, convertToZoom, formatZoom } from "./zoomScale";
-
-const ZOOM_STEP_FACTOR = 1.5;
 
 /** `magnifier` is the result of useMagnifier. `onZoomStill(factor)` zooms the frozen image. */
 export function MagnifierPanel({ magnifier, onZoomStill }) {

@@ -1,12 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Text as SvgText } from "react-native-svg";
-import { ACCENTS, FONT_FAMILIES } from "../../theme/tokens";
+import { ACCENTS, BASELINE_OFFSET_EM, FONT_FAMILIES } from "../../theme/tokens";
 
 const DETECTED_COLORS = ACCENTS.camera;
 const ADDED_COLORS = ACCENTS.measurement;
-// Half the height of Inter's digits, which centers them on the baseline on every platform.
-const BASELINE_OFFSET_EM = 0.36;
 
 /** Draws the outline and the number of each of `marks` over `photo`. Marks added by hand have their own color. */
 export const MarksOverlay = memo(function MarksOverlay({ photo, marks, badgeRadiusPx }) {

@@ -1,6 +1,6 @@
 import Svg, { G, Path, Text as SvgText } from "react-native-svg";
 import { computeDistance } from "../../core/geometry/vector";
-import { FONT_FAMILIES } from "../../theme/tokens";
+import { BASELINE_OFFSET_EM, FONT_FAMILIES } from "../../theme/tokens";
 
 const SYMBOL_LINE_WIDTH_PT = 1.2;
 
@@ -51,11 +51,9 @@ export function PlanDrawing({ layout, theme: { colors, accent } }) {
 }
 
 function PlanLabel({ label: { text, center, angleDeg, fontSizePt }, canvasHeightPt, ...textProps }) {
-  // Half of Inter's cap height, which centers digits on the anchor.
-  const baselineOffsetPt = 0.36 * fontSizePt;
   return (
     <G transform={`translate(${center.x} ${canvasHeightPt - center.y}) rotate(${(-angleDeg).toFixed(2)})`}>
-      <SvgText y={baselineOffsetPt} fontSize={fontSizePt} textAnchor="middle" {...textProps}>
+      <SvgText y={BASELINE_OFFSET_EM * fontSizePt} fontSize={fontSizePt} textAnchor="middle" {...textProps}>
         {text}
       </SvgText>
     </G>

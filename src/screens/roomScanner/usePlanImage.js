@@ -4,11 +4,9 @@ import { layoutFloorPlan } from "../../core/floorPlan/layout/layoutFloorPlan";
 import { formatValue } from "../../core/format/formatValue";
 import { useImageRenderer } from "../../hooks/useImageRenderer";
 import { useFormatOptions } from "../../hooks/useSettings";
-import { createTheme } from "../../theme/createTheme";
+import { PRINT_THEME } from "../../theme/createTheme";
 import { PlanDrawing } from "./PlanDrawing";
 
-// A plan is printed and sent to clients, so its image is dark on white in either theme.
-const PRINT_THEME = createTheme("light", "measurement");
 const IMAGE_SIZE_PT = 400;
 const DETAILED_IMAGE_SIZE_PT = 540;
 const IMAGE_PADDING_PT = 10;

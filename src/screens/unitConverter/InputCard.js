@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import { useRef, useState } from "react";
 import { Pressable, StyleSheet, TextInput, View } from "react-native";
 import { Icon } from "../../components/Icon";
+import { computeReadoutMetrics } from "../../components/Readout";
 import { Text } from "../../components/Text";
 import { isIncompleteNumber } from "../../core/units/isIncompleteNumber";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -21,8 +22,8 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
   const isCompact = useIsCompact();
   const number = text || PLACEHOLDER;
   const size = useValueSize({ number, unit: unit.symbol });
-  const numberStyle = { fontFamily: FONT_FAMILIES.bold, fontSize: size, letterSpacing: -size * 0.03 };
-  const lineStyle = { lineHeight: Math.round(size * 1.2) };
+  const { lineHeight, letterSpacing, unitSize } = computeReadoutMetrics(size);
+  const numberStyle = { fontFamily: FONT_FAMILIES.bold, fontSize: size, letterSpacing };
   const visibleError = isFocused && isIncompleteNumber(text) ? undefined : error;
   const validBorderColor = isFocused ? accent.line : colors.surface;
   useAnnouncement(visibleError);
@@ -46,7 +47,7 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
               numberOfLines={1}
               allowFontScaling={false}
               className="shrink opacity-0"
-              style={[numberStyle, lineStyle]}
+              style={[numberStyle, { lineHeight }]}
             >
               {number}
             </Text>
@@ -55,7 +56,7 @@ export function InputCard({ unit, text, error, onChangeText, onSubmit, onPressUn
               tone="secondary"
               numberOfLines={1}
               allowFontScaling={false}
-              style={[{ fontSize: Math.max(12, size * 0.45) }, lineStyle]}
+              style={{ fontSize: unitSize, lineHeight }}
             >
               {unit.symbol}
             </Text>
