@@ -1,4 +1,4 @@
-import { createCamera, projectPolygon } from "../../src/core/geometry/projection";
+import { createCamera } from "../../src/core/geometry/projection";
 import {
   computeCrossProduct,
   computeDotProduct,
@@ -8,6 +8,7 @@ import {
   translatePoint,
   WORLD_UP,
 } from "../../src/core/geometry/vector";
+import { fillFace } from "./fillFace";
 import { BOX, CAMERA_POSITION, CYLINDER, getCylinderPoint, ROOM, RUG_CORNERS, TAPE } from "./roomLayout.mjs";
 
 const PLANK_WIDTH_M = 0.2;
@@ -117,23 +118,18 @@ function createCylinderFaces() {
 
 // Back to front, as seen from the fixed camera position.
 const FACES = [
-  createFloorFaces,
-  createWallFaces,
-  createRugFaces,
-  createTapeFaces,
-  createBoxFaces,
-  createCylinderFaces,
-].flatMap((createFaces) => createFaces());
+  ...createFloorFaces(),
+  ...createWallFaces(),
+  ...createRugFaces(),
+  ...createTapeFaces(),
+  ...createBoxFaces(),
+  ...createCylinderFaces(),
+];
 
 /** Draws the simulated room as seen from `pose`, in points, on a 2D canvas `context`. */
 export function drawRoom(context, pose) {
   const camera = createCamera(pose);
   context.fillStyle = "#E9E6E0";
   context.fillRect(0, 0, 2 * pose.principalPoint.x, 2 * pose.principalPoint.y);
-  for (const { color, points } of FACES) {
-    context.beginPath();
-    projectPolygon(points, camera).forEach(({ x, y }) => context.lineTo(x, y));
-    context.fillStyle = color;
-    context.fill();
-  }
+  FACES.forEach((face) => fillFace(context, camera, face));
 }

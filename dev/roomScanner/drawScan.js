@@ -1,7 +1,8 @@
 import { listPolygonEdges } from "../../src/core/geometry/polygon";
-import { createCamera, projectPolygon, projectSegment } from "../../src/core/geometry/projection";
+import { createCamera, projectSegment } from "../../src/core/geometry/projection";
 import { computeCentroid, computeDistance, interpolatePoints, translatePoint } from "../../src/core/geometry/vector";
 import { createPose } from "../ar/createPose";
+import { fillFace } from "../ar/fillFace";
 import { SCAN_POSITION } from "./scanProgress";
 import { L_SHAPED_ROOM } from "./simulatedRooms";
 
@@ -94,13 +95,6 @@ function drawModel(context, viewSize, { yawRad, walls, floorCorners }) {
     fillFace(context, camera, { color: isAlongX ? "#FFFFFFF2" : "#DFE2E8F2", points });
   }
   context.restore();
-}
-
-function fillFace(context, camera, { color, points }) {
-  context.beginPath();
-  projectPolygon(points, camera).forEach(({ x, y }) => context.lineTo(x, y));
-  context.fillStyle = color;
-  context.fill();
 }
 
 function strokeOutlines(context, camera, outlines) {

@@ -1,5 +1,6 @@
 import { colord } from "colord";
 import { createSessionFields } from "../../src/core/audio/audioRecords";
+import { convertToDecibels, convertToPower } from "../../src/core/audio/decibels";
 import { createSwatch } from "../../src/core/color/createSwatch";
 import { buildFloorPlan } from "../../src/core/floorPlan/buildFloorPlan";
 import { createRoomDraft } from "../../src/core/floorPlan/createRoomDraft";
@@ -7,6 +8,7 @@ import { parseRoomPlanExport } from "../../src/core/floorPlan/parseRoomPlanExpor
 import { WORLD_UP } from "../../src/core/geometry/vector";
 import { computeMean } from "../../src/core/math/statistics";
 import { createRecordFields, createTrace } from "../../src/core/measure/trace";
+import { listValues } from "../../src/core/sensors/samples";
 import { createRandom } from "../createRandom";
 import { createRoomPlanExport } from "../roomScanner/createRoomPlanExport";
 import { renderPlanSnapshot, renderTraceSnapshot } from "./sampleSnapshots";
@@ -42,8 +44,8 @@ export function createSoundResult(endedAt) {
       v: 54 + sawFraction * (27 + 4 * Math.sin(index / 70)) + 0.9 * nextNormal(),
     };
   });
-  const levelsDb = samples.map(({ v }) => v);
-  const averageDb = 10 * Math.log10(computeMean(levelsDb.map((levelDb) => 10 ** (levelDb / 10))));
+  const levelsDb = listValues(samples);
+  const averageDb = convertToDecibels(computeMean(levelsDb.map(convertToPower)));
   const state = {
     reading: { minDb: Math.min(...levelsDb), averageDb, maxDb: Math.max(...levelsDb) },
     startedAt: endedAt - SESSION_DURATION_MS,
