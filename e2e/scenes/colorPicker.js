@@ -1,4 +1,5 @@
 import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 // From the center of the simulated camera image to its white card, as fractions of the window's height.
 const WHITE_CARD_OFFSET = { x: 0.15, y: -0.08 };
@@ -29,9 +30,7 @@ export const SCENES = [
       await pressButton(page, "Save");
       await capture("save-sheet");
       await submitSaveSheet(page, "Hall paint");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Hall paint").click();
+      await openSavedRecord(page, "Hall paint");
       await capture("record");
     },
   },

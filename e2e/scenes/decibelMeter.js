@@ -1,5 +1,6 @@
 import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
 import { advanceAudio } from "../support/audioActions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 const TEXT_BY_SCENARIO = {
   loud: /Lawn mower|Power tools/,
@@ -25,9 +26,7 @@ export const SCENES = [
       await pressButton(page, "Guide");
       await capture("guide");
       await pressButton(page, "Close");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Workshop noise").click();
+      await openSavedRecord(page, "Workshop noise");
       await capture("record");
     },
   },

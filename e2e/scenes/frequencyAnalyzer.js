@@ -1,5 +1,6 @@
 import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
 import { advanceAudio } from "../support/audioActions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 export const SCENES = [
   {
@@ -13,9 +14,7 @@ export const SCENES = [
       await capture("paused");
       await pressButton(page, "Save");
       await submitSaveSheet(page, "Low E string");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Low E string").click();
+      await openSavedRecord(page, "Low E string");
       await capture("record");
     },
   },

@@ -1,4 +1,5 @@
 import { openToolWithPermission, pressButton, selectOption, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 export const SCENES = [
   {
@@ -20,9 +21,7 @@ export const SCENES = [
       await pressButton(page, "Close");
       await pressButton(page, "Save");
       await submitSaveSheet(page, "Key light");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Key light").click();
+      await openSavedRecord(page, "Key light");
       await capture("record");
     },
   },

@@ -1,4 +1,5 @@
 import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 export const SCENES = [
   {
@@ -17,9 +18,7 @@ export const SCENES = [
       await capture("save-sheet");
       await submitSaveSheet(page, "Paint label");
       await capture("saved");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Paint label").click();
+      await openSavedRecord(page, "Paint label");
       await capture("record");
     },
   },

@@ -1,5 +1,6 @@
 import { BOX_CORNERS, CYLINDER_FOOT, CYLINDER_RIM, RUG_CORNERS } from "../../dev/ar/roomLayout.mjs";
 import { openToolWithPermission, pressButton, selectOption, submitSaveSheet } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 import { startAiming } from "../support/measureActions.js";
 
 async function switchTool(page, title) {
@@ -69,9 +70,7 @@ async function captureVolume(page, capture) {
   await pressButton(page, "Close");
   await pressButton(page, "Save");
   await submitSaveSheet(page, "Moving box");
-  await pressButton(page, "Back");
-  await pressButton(page, "History");
-  await page.getByText("Moving box").click();
+  await openSavedRecord(page, "Moving box");
   await capture("box-record");
 }
 

@@ -1,4 +1,5 @@
 import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 export const SCENES = [
   {
@@ -11,9 +12,7 @@ export const SCENES = [
       await capture("clear");
       await pressButton(page, "Save");
       await submitSaveSheet(page, "Hall stud");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Hall stud").click();
+      await openSavedRecord(page, "Hall stud");
       await capture("record");
     },
   },

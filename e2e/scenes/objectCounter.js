@@ -1,5 +1,6 @@
 import { encode } from "jpeg-js";
-import { openToolWithPermission, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openToolWithPermission, pickFile, pressButton, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 const PHOTO_WIDTH_PX = 1200;
 const PHOTO_HEIGHT_PX = 900;
@@ -19,8 +20,7 @@ async function pickPhoto(page, buttonName, isOnObject) {
     if (isOnObject(index % PHOTO_WIDTH_PX, Math.floor(index / PHOTO_WIDTH_PX))) data.set([230, 215, 170], index * 4);
   }
   const buffer = encode({ data, width: PHOTO_WIDTH_PX, height: PHOTO_HEIGHT_PX }, 90).data;
-  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, buttonName)]);
-  await fileChooser.setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  await pickFile(page, buttonName, { name: "photo.jpg", mimeType: "image/jpeg", buffer });
 }
 
 async function tapMark(page, number) {
@@ -60,9 +60,7 @@ export const SCENES = [
       await pickPhoto(page, "Photos", () => false);
       await waitForText(page, "No objects found");
       await capture("empty");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Seeds").click();
+      await openSavedRecord(page, "Seeds");
       await capture("record");
     },
   },

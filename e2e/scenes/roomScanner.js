@@ -1,4 +1,5 @@
 import { openToolWithPermission, pressButton, selectOption, submitSaveSheet, waitForText } from "../support/actions.js";
+import { openSavedRecord } from "../support/historyActions.js";
 
 function waitForLastWall(page) {
   return page.locator("[data-scan-complete=true]").waitFor();
@@ -42,9 +43,7 @@ export const SCENES = [
       await pressButton(page, "Save");
       await submitSaveSheet(page, "Living room");
       await capture("saved");
-      await pressButton(page, "Back");
-      await pressButton(page, "History");
-      await page.getByText("Living room").click();
+      await openSavedRecord(page, "Living room");
       await capture("record");
     },
   },

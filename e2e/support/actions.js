@@ -34,3 +34,15 @@ export async function submitSaveSheet(page, name) {
   await pressButton(page, "Save to History");
   await findButton(page, "Save to History").waitFor({ state: "detached" });
 }
+
+/** Presses the button named `buttonName`, and resolves to the Download that it starts. */
+export async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, buttonName)]);
+  return download;
+}
+
+/** Presses the button named `buttonName`, and gives its file chooser `file`, a path or {name, mimeType, buffer}. */
+export async function pickFile(page, buttonName, file) {
+  const [fileChooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, buttonName)]);
+  await fileChooser.setFiles(file);
+}

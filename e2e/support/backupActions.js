@@ -1,12 +1,11 @@
-import { pressButton } from "./actions.js";
+import { downloadFile, pickFile } from "./actions.js";
 
 /** Presses Back up in Settings, and resolves to the path of the downloaded archive. */
 export async function saveBackupFile(page) {
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Back up")]);
+  const download = await downloadFile(page, "Back up");
   return download.path();
 }
 
-export async function pickBackupFile(page, filePath) {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "Restore from a backup")]);
-  await chooser.setFiles(filePath);
+export function pickBackupFile(page, filePath) {
+  return pickFile(page, "Restore from a backup", filePath);
 }

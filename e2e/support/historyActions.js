@@ -23,3 +23,10 @@ export async function startRowSwipe(page, title) {
   await page.mouse.down();
   await page.mouse.move(x + width - 160, y + height / 2, { steps: 8 });
 }
+
+/** Leaves the current tool, and opens the record named `name` from History. */
+export async function openSavedRecord(page, name) {
+  await pressButton(page, "Back");
+  await pressButton(page, "History");
+  await page.getByText(name).click();
+}

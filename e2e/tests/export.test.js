@@ -3,13 +3,13 @@ import { readFile } from "node:fs/promises";
 import DxfReader from "dxf-parser";
 import jpeg from "jpeg-js";
 import Papa from "papaparse";
-import { enterText, findButton, pressButton, selectOption } from "../support/actions.js";
+import { downloadFile, enterText, findButton, pressButton, selectOption } from "../support/actions.js";
 import { testApp } from "../support/appTest.js";
 import { openProject, pressRow } from "../support/historyActions.js";
 
 /** Presses the button named `name`, and resolves to the {fileName, bytes} that it shares. */
 async function downloadExport(page, name) {
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, name)]);
+  const download = await downloadFile(page, name);
   return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
