@@ -42,7 +42,6 @@ export function createScriptedArSession({ hasDepthScanner }) {
 
     isRunning: () => frameTimer !== null,
     setTracking,
-    resetWorldOrigin: () => setTracking("normal", null, tracking.sessionId + 1),
     setAim(pose, hit) {
       aim = { pose, hit };
       poseEmitter.emit(pose);

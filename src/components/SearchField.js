@@ -3,7 +3,7 @@ import { useTheme } from "../hooks/useTheme";
 import { MAX_FONT_SCALE } from "../theme/tokens";
 import { Icon } from "./Icon";
 
-export function SearchField({ label, value, onChangeText, ...inputProps }) {
+export function SearchField({ label, value, onChangeText }) {
   const { colors } = useTheme();
   return (
     <View className="min-h-11 flex-row items-center gap-2 rounded-field bg-track pl-3">
@@ -21,7 +21,6 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="min-h-11 min-w-0 flex-1 py-2 font-regular text-[1rem] text-primary"
         style={{ outlineStyle: "solid", outlineWidth: 0 }}
-        {...inputProps}
       />
       {value !== "" && (
         <Pressable

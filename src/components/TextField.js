@@ -7,14 +7,14 @@ import { FONT_FAMILIES, MAX_FONT_SCALE, RADII_PT } from "../theme/tokens";
 import { Text } from "./Text";
 
 /** A labelled input for a Sheet, with its `error` or `hint` below it. Other props go to the TextInput. */
-export function TextField({ label, error, hint, multiline = false, className, ...inputProps }) {
+export function TextField({ label, error, hint, multiline = false, ...inputProps }) {
   const { colors, accent } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? accent.line : colors.surface;
   useAnnouncement(error);
 
   return (
-    <View className={className} style={{ gap: 6 }}>
+    <View style={{ gap: 6 }}>
       <Text variant="overline" tone="secondary">
         {label}
       </Text>

@@ -21,7 +21,7 @@ import { averagePixels, fillPixels } from "../raster/pixels.js";
  */
 
 /** A long, sharp, well-supported outline outweighs any number of specks. */
-export function computeEvidence({ area, edgeStrength, edgeSupport }) {
+function computeEvidence({ area, edgeStrength, edgeSupport }) {
   return Math.sqrt(area) * edgeStrength * edgeSupport ** 2;
 }
 
