@@ -8,7 +8,7 @@ import { FOCAL_LENGTH_PER_VIEW_HEIGHT, getAimAngles, LANDMARKS, TAPE } from "./r
 const MAX_PITCH_RAD = 1.4;
 const LANDMARK_RADIUS_RAD = 0.022;
 
-function settleOnLandmark(aim) {
+function snapToLandmark(aim) {
   const isNear = ({ yawRad, pitchRad }) =>
     Math.hypot(yawRad - aim.yawRad, pitchRad - aim.pitchRad) < LANDMARK_RADIUS_RAD;
   return LANDMARKS.map(getAimAngles).find(isNear) ?? aim;
@@ -45,7 +45,7 @@ export function SimulatedRoomView({ canvasRef, onPose }) {
 
   function handlePointerUp() {
     setDragStart(null);
-    setAim(settleOnLandmark);
+    setAim(snapToLandmark);
   }
 
   return (

@@ -33,7 +33,7 @@ export function getCylinderPoint(angleRad, y) {
 export const CYLINDER_RIM = [1, 2, 3, 4, 5, 6].map((step) => getCylinderPoint((step * Math.PI) / 3, CYLINDER.heightM));
 export const CYLINDER_FOOT = getCylinderPoint(Math.PI / 3, 0);
 
-/** A drag that ends near one of these settles on it, because a mouse cannot aim to the millimeter. */
+/** A drag that ends near one of these snaps to it, because a mouse cannot aim to the millimeter. */
 export const LANDMARKS = [TAPE.start, TAPE.end, ...RUG_CORNERS, ...BOX_CORNERS, ...CYLINDER_RIM, CYLINDER_FOOT];
 
 /** Returns the camera's {yawRad, pitchRad} when it is aimed at `point`. */

@@ -1,5 +1,5 @@
 import { colord } from "colord";
-import { createSessionFields } from "../../src/core/audio/audioRecords";
+import { createSoundSessionFields } from "../../src/core/audio/audioRecords";
 import { convertToDecibels, convertToPower } from "../../src/core/audio/decibels";
 import { createSwatch } from "../../src/core/color/createSwatch";
 import { buildFloorPlan } from "../../src/core/floorPlan/buildFloorPlan";
@@ -53,5 +53,5 @@ export function createSoundResult(endedAt) {
     measuredMs: SESSION_DURATION_MS,
     wasOverloaded: false,
   };
-  return createSessionFields(state, { samples, weighting: "A", adjustmentDb: 0 });
+  return createSoundSessionFields(state, { samples, weighting: "A", adjustmentDb: 0 });
 }

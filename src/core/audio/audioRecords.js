@@ -2,7 +2,7 @@ import { formatAdjustment, formatDuration, getLevelUnit } from "./formatSound.js
 import { formatNote } from "./notes.js";
 
 /** Returns the record fields for a SoundSessionState and the session's `samples`. */
-export function createSessionFields(state, { samples, weighting, adjustmentDb }) {
+export function createSoundSessionFields(state, { samples, weighting, adjustmentDb }) {
   const { reading, startedAt, elapsedMs, measuredMs, wasOverloaded } = state;
   const unit = getLevelUnit(weighting);
   const details = [{ label: "Duration", text: formatDuration(measuredMs) }];

@@ -56,7 +56,7 @@ function isLabelOverlapping(frame, otherFrames) {
 }
 
 /** Returns the top-left position of each label, or null for one that is out of view or has no free space. */
-function layOutLabels(labels, segments, viewWidth) {
+function layoutLabels(labels, segments, viewWidth) {
   "worklet";
   const isCrowded = labels.length > MAX_UNCROWDED_LABEL_COUNT;
   const visibleFrames = [];
@@ -104,5 +104,5 @@ export function projectScene(scene, pose) {
     const vertices = projectPolygon(face, camera);
     if (vertices.length > 0) appendPath("faces", `M${vertices.map(formatPathPoint).join("L")}Z`);
   });
-  return { paths, labelPositions: layOutLabels(scene.labels, segments, 2 * pose.principalPoint.x) };
+  return { paths, labelPositions: layoutLabels(scene.labels, segments, 2 * pose.principalPoint.x) };
 }

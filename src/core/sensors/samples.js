@@ -26,7 +26,7 @@ export function createRateLimiter(intervalMs) {
 }
 
 /** Returns the {session, samples} of a draft whose last sample was taken at `endedAt`, or {} for a single sample. */
-export function createTraceFields(samples, endedAt) {
+export function createSensorSessionFields(samples, endedAt) {
   if (samples.length < 2) return {};
   const values = listValues(samples);
   const sessionSamples = samples.map(({ t, v }) => ({ t: Math.round(t - samples[0].t), v }));

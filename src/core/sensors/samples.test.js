@@ -1,4 +1,4 @@
-import { appendSample, createRateLimiter, createTraceFields } from "./samples";
+import { appendSample, createRateLimiter, createSensorSessionFields } from "./samples";
 
 function createSamples(timestampsMs) {
   return timestampsMs.map((t) => ({ t, v: 1 }));
@@ -22,7 +22,7 @@ test("a rate limiter is due after the clock is set back", () => {
 
 test("session samples are timed from the start of the session", () => {
   expect(
-    createTraceFields(
+    createSensorSessionFields(
       [
         { t: 700.2, v: 10 },
         { t: 2700.4, v: 30 },
@@ -39,5 +39,5 @@ test("session samples are timed from the start of the session", () => {
 });
 
 test("a single sample makes no session", () => {
-  expect(createTraceFields(createSamples([0]), 50000)).toEqual({});
+  expect(createSensorSessionFields(createSamples([0]), 50000)).toEqual({});
 });

@@ -2,7 +2,7 @@ import { formatNumber } from "../../core/format/formatNumber";
 import { convertValue } from "../../core/format/formatValue";
 import { convertToInchesOfMercury } from "../../core/sensors/atmosphere";
 import { formatSpan, HISTORY_INTERVAL_MS } from "../../core/sensors/pressureHistory";
-import { createTraceFields } from "../../core/sensors/samples";
+import { createSensorSessionFields } from "../../core/sensors/samples";
 
 export const CONDITIONS = {
   stormy: { label: "Stormy", icon: "thunderstorm-outline" },
@@ -57,6 +57,6 @@ export function createBarometerDraft(reading, unitSystem) {
     { label: "Trend", text: TRENDS[trend.direction].label },
     elevationM !== null && { label: "Elevation", text: formatElevation(elevationM, unitSystem) },
   ];
-  const traceFields = getChangeValue(reading) && createTraceFields(trend.samples, timestampMs);
-  return { values: values.filter(Boolean), details: details.filter(Boolean), ...traceFields };
+  const sessionFields = getChangeValue(reading) && createSensorSessionFields(trend.samples, timestampMs);
+  return { values: values.filter(Boolean), details: details.filter(Boolean), ...sessionFields };
 }

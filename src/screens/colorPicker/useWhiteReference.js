@@ -4,7 +4,7 @@ import { useHaptics } from "../../hooks/useHaptics";
 import { useToast } from "../../hooks/useToast";
 import { waitForDelay } from "../../utils/timing";
 
-// Frames that were exposed before a lock are still on their way when it completes.
+// Frames that were exposed before a lock are still queued when it completes.
 const LOCK_SETTLE_DURATION_MS = 400;
 
 const PROBLEM_MESSAGES = {

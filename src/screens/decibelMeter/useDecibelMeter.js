@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { createStore, useStore } from "zustand";
-import { createSessionFields } from "../../core/audio/audioRecords";
+import { createSoundSessionFields } from "../../core/audio/audioRecords";
 import { createSoundSession } from "../../core/audio/createSoundSession";
 import { getLevelUnit } from "../../core/audio/formatSound";
 import { useMicrophone } from "../../hooks/useMicrophone";
@@ -60,7 +60,7 @@ export function useDecibelMeter() {
     const samples = sessionRef.current.getSamples();
     const state = sessionStore.getState();
     openSaveSheet({
-      ...createSessionFields(state, { samples, weighting, adjustmentDb }),
+      ...createSoundSessionFields(state, { samples, weighting, adjustmentDb }),
       onSaved: () => sessionStore.setState({ savedMs: state.measuredMs }),
     });
   }

@@ -9,7 +9,7 @@ import { RESTING_RANGE_BPM } from "./heartRateText";
 const TICKS_BPM = [MIN_HEART_RATE_BPM, RESTING_RANGE_BPM.min, RESTING_RANGE_BPM.max, 150, MAX_HEART_RATE_BPM];
 
 /** Returns the width of the scale between two rates, as a percentage. */
-function formatSpan(startBpm, endBpm) {
+function formatSpanPercent(startBpm, endBpm) {
   return `${(100 * (endBpm - startBpm)) / (MAX_HEART_RATE_BPM - MIN_HEART_RATE_BPM)}%`;
 }
 
@@ -25,14 +25,14 @@ export function RestingRangeCard({ rateBpm }) {
         <View
           className="absolute h-2.5 rounded-full"
           style={{
-            left: formatSpan(MIN_HEART_RATE_BPM, min),
-            width: formatSpan(min, max),
+            left: formatSpanPercent(MIN_HEART_RATE_BPM, min),
+            width: formatSpanPercent(min, max),
             backgroundColor: STATUS_COLORS.success,
           }}
         />
         <View
           className="absolute -top-1.5 -ml-[11px] size-[22px] rounded-full border-4 border-surface"
-          style={{ left: formatSpan(MIN_HEART_RATE_BPM, rateBpm), backgroundColor: accent.line }}
+          style={{ left: formatSpanPercent(MIN_HEART_RATE_BPM, rateBpm), backgroundColor: accent.line }}
         />
         {TICKS_BPM.map((tickBpm) => (
           <Text
@@ -40,7 +40,7 @@ export function RestingRangeCard({ rateBpm }) {
             variant="caption"
             tone="secondary"
             className="absolute top-5 -ml-6 w-12 text-center"
-            style={{ left: formatSpan(MIN_HEART_RATE_BPM, tickBpm) }}
+            style={{ left: formatSpanPercent(MIN_HEART_RATE_BPM, tickBpm) }}
           >
             {tickBpm}
           </Text>

@@ -1,4 +1,4 @@
-import { createTraceFields } from "../../core/sensors/samples";
+import { createSensorSessionFields } from "../../core/sensors/samples";
 
 /** StatusChip props for each signal of the detector. */
 export const SIGNAL_STATUSES = {
@@ -20,6 +20,6 @@ export function createMetalDraft({ reading, trace }) {
   return {
     values: [{ label: "Field strength", value: reading.fieldUT, unit: "µT" }, ...listMetalValues(reading)],
     details: [{ label: "When saved", text: SIGNAL_STATUSES[reading.signal].label }],
-    ...createTraceFields(trace, Date.now()),
+    ...createSensorSessionFields(trace, Date.now()),
   };
 }

@@ -50,7 +50,7 @@ test("counts a picked photo when camera access is denied", async () => {
   expect(screen.getByTestId("readout")).toHaveTextContent("12 objects");
 });
 
-test("offers the system settings after a cancelled pick without camera access", async () => {
+test("offers the system settings after a canceled pick without camera access", async () => {
   const services = await openTool(TITLE, createFakeServices({ permissions: { camera: "denied" } }));
   services.imagePicker.pickPhoto.mockResolvedValue(null);
 

@@ -31,8 +31,8 @@ function Project({ project, onDeleted }) {
   const { renameProject, deleteProject } = useProjects((state) => state);
   const { openMenu, sharePdf, isExporting, menuProps, progressProps } = useRecordExport(project.name, records);
   const showWriteError = useWriteErrorToast();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
 
   const [handleDelete] = useAsyncAction(
     async () => {
@@ -46,11 +46,11 @@ function Project({ project, onDeleted }) {
   const optionsAction = {
     icon: "ellipsis-horizontal",
     label: "Project options",
-    onPress: () => setOpenSheet("options"),
+    onPress: () => setOpenSheetName("options"),
   };
   const options = [
-    { label: "Rename project", icon: "pencil", onPress: () => setOpenSheet("rename") },
-    { label: "Delete project", icon: "trash-outline", onPress: () => setOpenSheet("delete") },
+    { label: "Rename project", icon: "pencil", onPress: () => setOpenSheetName("rename") },
+    { label: "Delete project", icon: "trash-outline", onPress: () => setOpenSheetName("delete") },
   ];
   const buttons = records.length > 0 && (
     <>
@@ -76,11 +76,11 @@ function Project({ project, onDeleted }) {
         />
       )}
       {menuProps && <ExportMenu title="Export project" {...menuProps} />}
-      {openSheet === "options" && <ActionSheet title={project.name} actions={options} onClose={closeSheet} />}
-      {openSheet === "rename" && (
+      {openSheetName === "options" && <ActionSheet title={project.name} actions={options} onClose={closeSheet} />}
+      {openSheetName === "rename" && (
         <ProjectNameSheet project={project} onSubmit={(name) => renameProject(project.id, name)} onClose={closeSheet} />
       )}
-      {openSheet === "delete" && (
+      {openSheetName === "delete" && (
         <ConfirmDialog
           title={`Delete “${project.name}”?`}
           message="Its records stay in History."

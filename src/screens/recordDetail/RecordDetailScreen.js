@@ -39,12 +39,12 @@ export function RecordDetailScreen({ route }) {
 function RecordDetail({ record }) {
   const navigation = useNavigation();
   const project = useProject(record.projectId);
-  const [openSheet, setOpenSheet] = useState(null);
+  const [openSheetName, setOpenSheetName] = useState(null);
   const [nowMs] = useState(Date.now);
   const deleteWithUndo = useDeleteRecord();
   const shareFormats = useShareFormats(record);
   const { openMenu, isExporting, menuProps, progressProps } = useRecordExport(record.name, [record]);
-  const closeSheet = () => setOpenSheet(null);
+  const closeSheet = () => setOpenSheetName(null);
 
   async function handleDelete() {
     if (await deleteWithUndo(record)) navigation.goBack();
@@ -72,7 +72,7 @@ function RecordDetail({ record }) {
             {formatDayTitle(record.createdAt, nowMs)} at {format(record.createdAt, "HH:mm")}
           </Text>
         </View>
-        <IconButton icon="pencil" label="Edit name and note" onPress={() => setOpenSheet("edit")} />
+        <IconButton icon="pencil" label="Edit name and note" onPress={() => setOpenSheetName("edit")} />
       </View>
       {hasMaterials(record) && (
         <ListGroup>
@@ -87,15 +87,15 @@ function RecordDetail({ record }) {
       )}
       <RecordValues record={record} />
       <ListGroup>
-        <ListRow label="Project" value={project?.name ?? "None"} onPress={() => setOpenSheet("move")} />
+        <ListRow label="Project" value={project?.name ?? "None"} onPress={() => setOpenSheetName("move")} />
       </ListGroup>
       {record.note !== "" && (
         <Card title="Note">
           <Text selectable>{record.note}</Text>
         </Card>
       )}
-      {openSheet === "edit" && <EditRecordSheet record={record} onClose={closeSheet} />}
-      {openSheet === "move" && <MoveRecordSheet record={record} onClose={closeSheet} />}
+      {openSheetName === "edit" && <EditRecordSheet record={record} onClose={closeSheet} />}
+      {openSheetName === "move" && <MoveRecordSheet record={record} onClose={closeSheet} />}
       {menuProps && <ExportMenu title="Share" leadingFormats={shareFormats} {...menuProps} />}
     </Screen>
   );

@@ -7,11 +7,11 @@ const PROBE_RANGE_M = 10;
 const PROBE_HEIGHT_M = 5;
 const RETAINED_SAMPLE_COUNT = 5;
 const MAX_ATTEMPT_COUNT = 90;
-const STILL_ROTATION_DEG = 0.05;
+const MAX_STEADY_ROTATION_DEG = 0.05;
 
 /**
  * Recovers the focal length and principal point, which Viro does not expose, by having it project two known points.
- * Rotation during a request biases that sample, so the estimate is the median of the stillest ones.
+ * Rotation during a request biases that sample, so the estimate is the median of those with the least rotation.
  */
 export function createIntrinsicsEstimator() {
   let samples = [];
@@ -20,8 +20,8 @@ export function createIntrinsicsEstimator() {
   let intrinsics = null;
 
   function isConverged() {
-    const stillSampleCount = samples.filter(({ rotationDeg }) => rotationDeg <= STILL_ROTATION_DEG).length;
-    return stillSampleCount === RETAINED_SAMPLE_COUNT || attemptCount >= MAX_ATTEMPT_COUNT;
+    const steadySampleCount = samples.filter(({ rotationDeg }) => rotationDeg <= MAX_STEADY_ROTATION_DEG).length;
+    return steadySampleCount === RETAINED_SAMPLE_COUNT || attemptCount >= MAX_ATTEMPT_COUNT;
   }
 
   async function refineEstimate(sceneNavigator, getPose) {

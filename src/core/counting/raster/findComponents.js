@@ -8,7 +8,7 @@ function fillBorder(plane, width, value) {
 
 /**
  * Returns the 4-connected components of the pixels of `mask` that equal `value`, each as an Int32Array of pixel
- * indexes. The outermost pixels belong to no component, so every returned pixel has eight neighbors.
+ * indices. The outermost pixels belong to no component, so every returned pixel has eight neighbors.
  */
 export function findComponents(mask, width, value) {
   const pending = mask.slice();

@@ -1,4 +1,4 @@
-// A list of `pixels` holds indexes into a row-major plane. Loops over pixels are indexed because Hermes has no JIT:
+// A list of `pixels` holds indices into a row-major plane. Loops over pixels are indexed because Hermes has no JIT:
 // an iterator or a callback costs several times more.
 
 const MIN_SAMPLE_COUNT = 100;

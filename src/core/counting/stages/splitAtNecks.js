@@ -78,7 +78,7 @@ function floodBasins(pixels, distances, width, maxNeckRatio) {
 }
 
 /**
- * Returns the pixel indexes of each object in `mask`, by a watershed on the distance transform. Touching objects
+ * Returns the pixel indices of each object in `mask`, by a watershed on the distance transform. Touching objects
  * separate at the neck between them, while a long object, which has no neck, stays whole.
  */
 export function splitAtNecks(mask, size, { maxNeckRatio }) {

@@ -18,7 +18,7 @@ const HORIZONTAL_DIRECTION = createPlanPoint(1, 0);
 export function layoutAreaLabels(plan, obstacles, formatOptions) {
   const labels = [];
   for (const { outline, text, fontSizesPt } of listLabelledSpaces(plan, formatOptions)) {
-    const centers = listOpenPoints(outline);
+    const centers = listCandidateCenters(outline);
     const label = fontSizesPt
       .flatMap((fontSizePt) =>
         centers.map((center) => createLabel({ text, fontSizePt, center, direction: HORIZONTAL_DIRECTION })),
@@ -46,7 +46,7 @@ function listLabelledSpaces({ outlines, roomOutlines, isClosed, floorAreaM2, poi
 }
 
 /** Returns grid points inside `outline`, the farthest from its edges first. */
-function listOpenPoints(outline) {
+function listCandidateCenters(outline) {
   const { minX, minY, width, height, center } = computeBounds(outline);
   const edges = listOutlineSegments(outline);
   const fractions = Array.from({ length: GRID_STEP_COUNT - 1 }, (_, index) => (index + 1) / GRID_STEP_COUNT);
