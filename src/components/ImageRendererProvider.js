@@ -14,12 +14,11 @@ export function ImageRendererProvider({ children }) {
   const nextJobIdRef = useRef(0);
 
   const renderImage = useCallback(
-    (request) =>
-      enqueueTask(() =>
-        new Promise((resolve, reject) => setJob({ ...request, id: nextJobIdRef.current++, resolve, reject })).finally(
-          () => setJob(null),
-        ),
-      ),
+    (request) => {
+      const startJob = () =>
+        new Promise((resolve, reject) => setJob({ ...request, id: nextJobIdRef.current++, resolve, reject }));
+      return enqueueTask(() => startJob().finally(() => setJob(null)));
+    },
     [enqueueTask],
   );
 

@@ -23,7 +23,10 @@ export function isInsidePolygon(point, vertices) {
   const edgesToTheRight = vertices.filter((start, index) => {
     const end = vertices[(index + 1) % vertices.length];
     const spansPoint = start.y > point.y !== end.y > point.y;
-    return spansPoint && computeOrientation(start, end, point) > 0 === end.y > start.y;
+    if (!spansPoint) return false;
+    const isPointOnLeft = computeOrientation(start, end, point) > 0;
+    const isEdgeAscending = end.y > start.y;
+    return isPointOnLeft === isEdgeAscending;
   });
   return edgesToTheRight.length % 2 === 1;
 }
@@ -50,12 +53,16 @@ function findCrossingEdges(vertices) {
 
   // Sorted by x, an edge needs comparing only with the following edges whose x range overlaps its own.
   edges.sort((a, b) => a.minX - b.minX);
-  for (let position = 0; position < edges.length; position += 1) {
-    const edge = edges[position];
-    for (let next = position + 1; next < edges.length && edges[next].minX <= edge.maxX; next += 1) {
-      const indexGap = Math.abs(edge.index - edges[next].index);
+  for (let sortedIndex = 0; sortedIndex < edges.length; sortedIndex += 1) {
+    const edge = edges[sortedIndex];
+    for (
+      let nextIndex = sortedIndex + 1;
+      nextIndex < edges.length && edges[nextIndex].minX <= edge.maxX;
+      nextIndex += 1
+    ) {
+      const indexGap = Math.abs(edge.index - edges[nextIndex].index);
       const areAdjacent = indexGap === 1 || indexGap === edges.length - 1;
-      if (!areAdjacent && doEdgesTouch(edge, edges[next])) return [edge.index, edges[next].index];
+      if (!areAdjacent && doEdgesTouch(edge, edges[nextIndex])) return [edge.index, edges[nextIndex].index];
     }
   }
   return [];

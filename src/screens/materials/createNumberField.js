@@ -8,8 +8,10 @@ export function createNumberField({ value, min, max, isInteger = false }, decima
 
   function parseText(text) {
     const result = parseNumberInput(text, decimalSeparator);
+    if (result.error) return result;
     const isInRange = result.value >= min && result.value <= max;
-    if (result.error || (isInRange && (!isInteger || Number.isInteger(result.value)))) return result;
+    const hasAllowedPrecision = !isInteger || Number.isInteger(result.value);
+    if (isInRange && hasAllowedPrecision) return result;
     return { error: `Enter a ${isInteger ? "whole number" : "number"} ${rangeText}` };
   }
 
