@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { advanceTime, dispatchEvent } from "./renderApp";
+import { advanceTime, dispatchLayout } from "./renderApp";
 
 /** Sends `events` to the gesture that has `testId`, and runs the callbacks that it schedules. */
 export async function performGesture(testId, events) {
@@ -17,6 +17,6 @@ export function performTap(testId, position) {
 
 /** Taps the unzoomed ZoomableImage at `point`, which is from 0 to 1 across a photo of `imageSize`. */
 export async function tapImage(point, imageSize) {
-  await dispatchEvent(screen.getByTestId("zoomable-image"), "layout", { nativeEvent: { layout: imageSize } });
+  await dispatchLayout(screen.getByTestId("zoomable-image"), imageSize);
   await performTap("image-tap", { x: point.x * imageSize.width, y: point.y * imageSize.height });
 }

@@ -1,4 +1,5 @@
 import { PROJECT_KEY_PREFIX, serializeEntry } from "../src/core/records/storageFormat";
+import { readStoredEntries } from "./records";
 
 /** Returns a valid project with `overrides` applied. */
 export function createProject(overrides = {}) {
@@ -11,8 +12,6 @@ export function seedProjects({ storage }, projects) {
   for (const project of projects) storage.items.set(PROJECT_KEY_PREFIX + project.id, serializeEntry(project));
 }
 
-export function readStoredProjects({ storage }) {
-  return [...storage.items]
-    .filter(([key]) => key.startsWith(PROJECT_KEY_PREFIX))
-    .map(([, text]) => JSON.parse(text).data);
+export function readStoredProjects(services) {
+  return readStoredEntries(services, PROJECT_KEY_PREFIX);
 }

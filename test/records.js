@@ -27,8 +27,11 @@ export function seedRecords({ storage, files }, records) {
   }
 }
 
-export function readStoredRecords({ storage }) {
-  return [...storage.items]
-    .filter(([key]) => key.startsWith(RECORD_KEY_PREFIX))
-    .map(([, text]) => JSON.parse(text).data);
+/** Returns the data of each entry in the fake storage whose key starts with `keyPrefix`. */
+export function readStoredEntries({ storage }, keyPrefix) {
+  return [...storage.items].filter(([key]) => key.startsWith(keyPrefix)).map(([, text]) => JSON.parse(text).data);
+}
+
+export function readStoredRecords(services) {
+  return readStoredEntries(services, RECORD_KEY_PREFIX);
 }

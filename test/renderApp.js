@@ -28,6 +28,11 @@ export async function dispatchEvent(element, eventName, ...eventArguments) {
   });
 }
 
+/** Reports `layout`, {width, height} in points, to `element`. The test renderer has no layout pass. */
+export function dispatchLayout(element, layout) {
+  return dispatchEvent(element, "layout", { nativeEvent: { layout } });
+}
+
 export async function pressButton(name, role = "button") {
   await dispatchEvent(screen.getByRole(role, { name }), "press");
   await advanceTime(SETTLE_DURATION_MS);

@@ -1,6 +1,6 @@
 import { render, screen } from "@testing-library/react-native";
 import { performGesture, performTap, tapImage } from "../../test/imageActions";
-import { dispatchEvent, performAccessibilityAction } from "../../test/renderApp";
+import { dispatchLayout, performAccessibilityAction } from "../../test/renderApp";
 import { ZoomableImage } from "./ZoomableImage";
 
 const IMAGE = { uri: "file:///cache/photo.jpg", width: 800, height: 400 };
@@ -9,9 +9,7 @@ const IMAGE = { uri: "file:///cache/photo.jpg", width: 800, height: 400 };
 async function renderImage() {
   const onTap = jest.fn();
   render(<ZoomableImage image={IMAGE} label="Photo" onTap={onTap} />);
-  await dispatchEvent(screen.getByTestId("zoomable-image"), "layout", {
-    nativeEvent: { layout: { width: 400, height: 400 } },
-  });
+  await dispatchLayout(screen.getByTestId("zoomable-image"), { width: 400, height: 400 });
   return onTap;
 }
 

@@ -46,7 +46,7 @@ describe.each([
     await advanceTime(6000);
 
     expect(screen.getByText("No signal from the sensor")).toBeOnTheScreen();
-    expect(screen.queryByTestId("readout")).toBeNull();
+    expect(screen.queryByTestId("readout")).not.toBeOnTheScreen();
   });
 
   test("says when the device has no sensor", async () => {
@@ -88,7 +88,7 @@ describe("a silent stream", () => {
 
     await pressButton("Retry");
 
-    expect(screen.queryByTestId("readout")).toBeNull();
+    expect(screen.queryByTestId("readout")).not.toBeOnTheScreen();
   });
 });
 

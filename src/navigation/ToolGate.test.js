@@ -48,7 +48,7 @@ test("a motion gate without a system prompt shows only once", async () => {
   await relaunchApp(services);
   await pressButton("Level");
 
-  expect(screen.queryByText("Allow motion sensors")).toBeNull();
+  expect(screen.queryByText("Allow motion sensors")).not.toBeOnTheScreen();
 });
 
 test("availability is checked before permission", async () => {

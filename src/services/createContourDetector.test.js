@@ -1,6 +1,6 @@
 import { ImageManipulator } from "expo-image-manipulator";
 import { generateScene } from "../../dev/counting/generateScene";
-import { createFakeImageManipulator } from "../../test/fakes/createFakeImageManipulator";
+import { createImageManipulatorMock } from "../../test/mocks/createImageManipulatorMock";
 import { createContourDetector } from "./createContourDetector";
 
 jest.mock("expo-image-manipulator", () => ({ ImageManipulator: {} }));
@@ -9,7 +9,7 @@ const PHOTO_URI = "file:///photo.heic";
 const THREE_COINS = generateScene({ width: 200, height: 150, count: 3, radiusPx: 14 });
 
 function createDetector(photo = THREE_COINS) {
-  Object.assign(ImageManipulator, createFakeImageManipulator());
+  Object.assign(ImageManipulator, createImageManipulatorMock());
   ImageManipulator.photosByUri.set(PHOTO_URI, photo);
   return createContourDetector();
 }

@@ -16,5 +16,5 @@ test('"abc" shows an error and no result', async () => {
   await enterText("Value", "abc");
 
   expect(screen.getByText("That isn't a number")).toBeOnTheScreen();
-  expect(screen.queryByTestId("readout")).toBeNull();
+  expect(screen.queryByTestId("readout")).not.toBeOnTheScreen();
 });

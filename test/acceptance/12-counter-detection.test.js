@@ -4,7 +4,7 @@ import { DEFAULT_MIN_SIZE, DEFAULT_SENSITIVITY } from "../../src/core/counting/d
 import { createContourDetector } from "../../src/services/createContourDetector";
 
 jest.mock("expo-image-manipulator", () => ({
-  ImageManipulator: require("../fakes/createFakeImageManipulator").createFakeImageManipulator(),
+  ImageManipulator: require("../mocks/createImageManipulatorMock").createImageManipulatorMock(),
 }));
 
 function isCenteredOn({ x, y, w, h }, center) {

@@ -56,7 +56,7 @@ test.each([
   ["distance", createRecord],
   ["area", createAreaRecord],
   ["swatch", createSwatchRecord],
-])("escapes the title and every text of %s records", (kind, createKindRecord) => {
+])("escapes the title and every text of %s records", (_, createKindRecord) => {
   const record = createKindRecord({ name: MARKUP, note: MARKUP, details: [{ label: MARKUP, text: MARKUP }] });
 
   const html = buildHtml([record, record], { title: MARKUP });

@@ -10,7 +10,7 @@ const QUANTITIES = { floorAreaM2: 12, wallAreaM2: 33, baseboardLengthM: 13, door
 test.each([
   ["metric", METRIC_SETTINGS, ["10% waste · 2 m² a carton", "2 coats · 10 m² a liter", "Less 1 door"]],
   ["imperial", IMPERIAL_SETTINGS, ["10% waste · 20 ft² a carton", "2 coats · 350 ft² a gallon", "Less 1 door"]],
-])("the default %s rates are round numbers", (unitSystem, settings, expectedCaptions) => {
+])("the default %s rates are round numbers", (_, settings, expectedCaptions) => {
   expect(listMaterialRows(QUANTITIES, settings).map(({ caption }) => caption)).toEqual(expectedCaptions);
 });
 

@@ -78,7 +78,7 @@ test.each([
   ["a unit of the same category keeps the other side", "toUnitId", "mile", ["meter", "mile"]],
   ["the other side's unit exchanges the two", "fromUnitId", "foot", ["foot", "meter"]],
   ["a unit of another category moves the other side there", "fromUnitId", "fahrenheit", ["fahrenheit", "celsius"]],
-])("choosing %s", (description, side, unitId, [fromUnitId, toUnitId]) => {
+])("choosing %s", (_, side, unitId, [fromUnitId, toUnitId]) => {
   expect(setDraftUnit(METER_DRAFT, side, unitId)).toEqual({ fromUnitId, toUnitId, text: "1" });
 });
 

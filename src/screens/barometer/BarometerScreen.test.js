@@ -55,7 +55,7 @@ test("asks for the elevation in place of a condition below 950 hPa", async () =>
   await openBarometer(834.3);
 
   expect(screen.getByText("Set your elevation")).toBeOnTheScreen();
-  expect(screen.queryByText(/Stormy/)).toBeNull();
+  expect(screen.queryByText(/Stormy/)).not.toBeOnTheScreen();
 });
 
 test("an elevation gives the condition at sea level", async () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { readStoredRecords } from "../../../test/records";
 import {
   advanceTime,
-  dispatchEvent,
+  dispatchLayout,
   openTool,
   pressButton,
   setAppState,
@@ -81,7 +81,7 @@ test("shows no stale note on return from the background", async () => {
 test("disposes of a picture once the next one replaces it", async () => {
   await openAnalyzerAtA4();
   const display = screen.getByLabelText("Spectrum and spectrogram");
-  await dispatchEvent(display, "layout", { nativeEvent: { layout: { width: 358, height: 480 } } });
+  await dispatchLayout(display, { width: 358, height: 480 });
   const { picture } = display.find(({ props }) => props.picture).props;
   const dispose = jest.spyOn(picture, "dispose");
 

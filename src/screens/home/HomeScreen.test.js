@@ -39,7 +39,7 @@ test("a second long press unpins the tool", async () => {
 
   await pinTools(["Level", "Level"]);
 
-  expect(screen.queryByText("Favorites")).toBeNull();
+  expect(screen.queryByText("Favorites")).not.toBeOnTheScreen();
 });
 
 test("an accessibility action reorders the favorites", async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { View } from "react-native";
 import { createFakeServices } from "../../../test/createFakeServices";
-import { dispatchEvent, openTool, pressButton, setAppState } from "../../../test/renderApp";
+import { dispatchEvent, dispatchLayout, openTool, pressButton, setAppState } from "../../../test/renderApp";
 import { runObjectCounterFlow } from "../../../test/toolFlows/objectCounter";
 
 const TITLE = "Object counter";
@@ -9,7 +9,7 @@ const TITLE = "Object counter";
 test.each([
   ["on Back", () => pressButton("Back")],
   ["once there is a photo", runObjectCounterFlow],
-])("releases the camera %s", async (description, leaveCamera) => {
+])("releases the camera %s", async (_, leaveCamera) => {
   const { camera } = await openTool(TITLE);
   expect(camera.isRunning()).toBe(true);
 
@@ -32,9 +32,7 @@ test("counts only the part of the still inside the frame", async () => {
   const { contourDetector } = await openTool(TITLE);
   View.prototype.measure.mockImplementationOnce((onMeasure) => onMeasure(0, 0, 400, 500, 0, 100));
   await dispatchEvent(screen.getByTestId("count-frame"), "layout");
-  await dispatchEvent(screen.getByTestId("count-preview"), "layout", {
-    nativeEvent: { layout: { width: 400, height: 800 } },
-  });
+  await dispatchLayout(screen.getByTestId("count-preview"), { width: 400, height: 800 });
 
   await runObjectCounterFlow();
 
@@ -63,7 +61,7 @@ test("offers the system settings after a canceled pick without camera access", a
 test.each([
   ["missing", ({ device }) => jest.spyOn(device, "hasCamera").mockResolvedValue(false)],
   ["busy", ({ camera }) => camera.setBusy(true)],
-])("counts a picked photo when the camera is %s", async (description, disableCamera) => {
+])("counts a picked photo when the camera is %s", async (_, disableCamera) => {
   const services = createFakeServices();
   disableCamera(services);
   await openTool(TITLE, services);

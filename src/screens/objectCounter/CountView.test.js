@@ -33,7 +33,7 @@ function expectCount(text) {
 test.each([
   ["removal", FIRST_OBJECT_CENTER, "11 objects"],
   ["addition", EMPTY_POINT, "13 objects"],
-])("a manual %s survives moving a slider back and forth", async (description, point, expected) => {
+])("a manual %s survives moving a slider back and forth", async (_, point, expected) => {
   const { contourDetector } = await openCountedPhoto();
   await tapImage(point, FAKE_PHOTO_SIZE);
 
@@ -85,7 +85,7 @@ test("shows the progress of a run, and does not save its stale count", async () 
 test.each([
   ["result", (run) => run.resolve(FAKE_OBJECTS.slice(0, 3))],
   ["abort error", (run) => run.reject(Object.assign(new Error("aborted"), { name: "AbortError" }))],
-])("discards the %s of a superseded run", async (description, settleRun) => {
+])("discards the %s of a superseded run", async (_, settleRun) => {
   const { contourDetector } = await openCountedPhoto();
   const slowRun = {};
   contourDetector.detect.mockReturnValueOnce(
@@ -97,7 +97,7 @@ test.each([
   await act(async () => settleRun(slowRun));
 
   expectCount("12 objects");
-  expect(screen.queryByLabelText("Retry")).toBeNull();
+  expect(screen.queryByLabelText("Retry")).not.toBeOnTheScreen();
 });
 
 test("a failed detection shows a toast and keeps the photo for a retry", async () => {

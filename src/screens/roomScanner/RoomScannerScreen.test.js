@@ -18,7 +18,7 @@ describe("scanning", () => {
     await pressButton("Back");
 
     expect(roomScanner.isRunning()).toBe(false);
-    expect(screen.queryByText("Finish")).toBeNull();
+    expect(screen.queryByText("Finish")).not.toBeOnTheScreen();
   });
 
   test("Back asks before it discards a scan in progress", async () => {

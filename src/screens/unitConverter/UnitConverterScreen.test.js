@@ -33,7 +33,7 @@ test("an incomplete number is an error only once the field loses focus", async (
   await openTool(TITLE);
   await dispatchInputEvent("focus");
   await enterText("Value", "3/");
-  expect(screen.queryByText("That isn't a number")).toBeNull();
+  expect(screen.queryByText("That isn't a number")).not.toBeOnTheScreen();
 
   await dispatchInputEvent("blur");
 
@@ -110,7 +110,7 @@ test("a conversion is stored when it is submitted, and not on each keystroke", a
 test.each([
   ["goes back", () => pressButton("Back")],
   ["leaves the app", () => setAppState("background")],
-])("an edited conversion returns after a relaunch when the user %s", async (description, leaveScreen) => {
+])("an edited conversion returns after a relaunch when the user %s", async (_, leaveScreen) => {
   const services = await openTool(TITLE);
   await runUnitConverterFlow();
 

@@ -128,7 +128,7 @@ test("stop unmounts Viro", async () => {
 
   await act(() => session.stop());
 
-  expect(screen.queryByTestId("viro")).toBeNull();
+  expect(screen.queryByTestId("viro")).not.toBeOnTheScreen();
 });
 
 test.each([

@@ -15,7 +15,7 @@ test("without a depth scanner, the Room scanner tile has a badge", async () => {
 test("with a depth scanner, no tile has the badge", async () => {
   await renderApp();
 
-  expect(screen.queryByText("Needs depth scanner")).toBeNull();
+  expect(screen.queryByText("Needs depth scanner")).not.toBeOnTheScreen();
 });
 
 test("without a depth scanner, the explainer shows in place of a permission prompt", async () => {

@@ -11,10 +11,10 @@ function encodeResizedPng({ data, width, height }, size) {
 }
 
 /**
- * Stands in for expo-image-manipulator's `ImageManipulator`. Like the native one, it reports an unreadable source
+ * Returns a mock of expo-image-manipulator's `ImageManipulator`. Like the native one, it reports an unreadable source
  * only on rendering. `photosByUri` holds the RGBA photos, and `contexts` and `images` the objects handed out.
  */
-export function createFakeImageManipulator() {
+export function createImageManipulatorMock() {
   const photosByUri = new Map();
   const contexts = [];
   const images = [];
