@@ -16,38 +16,68 @@ describe.each([
     expect(audio.isRunning()).toBe(false);
   });
 
-  test("releases the microphone until the app returns from the background", async () => {
-    const services = await openTool(title);
+  test("releases the microphone in the background", async () => {
+    const { audio } = await openTool(title);
 
     await setAppState("background");
-    expect(services.audio.isRunning()).toBe(false);
+
+    expect(audio.isRunning()).toBe(false);
+  });
+
+  test("reads again after a return to the foreground", async () => {
+    const services = await openTool(title);
+    await setAppState("background");
 
     await setAppState("active");
     await runFlow(services);
+
+    expect(services.audio.isRunning()).toBe(true);
   });
 
-  test("replaces the reading until a phone call ends", async () => {
-    const services = await openTool(title);
+  test("replaces the reading during a phone call", async () => {
+    const { audio } = await openTool(title);
 
-    await act(async () => services.audio.setInterrupted(true));
+    await act(async () => audio.setInterrupted(true));
     await advanceTime(5000);
+
     expect(screen.getByText("Microphone in use")).toBeOnTheScreen();
     expect(screen.queryByTestId("readout")).not.toBeOnTheScreen();
+  });
+
+  test("reads again after a phone call", async () => {
+    const services = await openTool(title);
+    await act(async () => services.audio.setInterrupted(true));
+    await advanceTime(5000);
 
     await act(async () => services.audio.setInterrupted(false));
     await runFlow(services);
+
+    expect(screen.queryByText("Microphone in use")).not.toBeOnTheScreen();
   });
 });
 
-test("reports a muted stream until sound returns", async () => {
-  const services = await openTool("Decibel meter");
-  await runDecibelMeterFlow(services);
+describe("a muted stream", () => {
+  async function muteStream() {
+    const services = await openTool("Decibel meter");
+    await runDecibelMeterFlow(services);
+    services.audio.setTones([]);
+    await advanceTime(1500);
+    return services;
+  }
 
-  services.audio.setTones([]);
-  await advanceTime(1500);
-  expect(screen.getByText("No sound is coming in")).toBeOnTheScreen();
+  test("is reported", async () => {
+    await muteStream();
 
-  await runDecibelMeterFlow(services);
+    expect(screen.getByText("No sound is coming in")).toBeOnTheScreen();
+  });
+
+  test("recovers when sound returns", async () => {
+    const services = await muteStream();
+
+    await runDecibelMeterFlow(services);
+
+    expect(screen.queryByText("No sound is coming in")).not.toBeOnTheScreen();
+  });
 });
 
 test("reports a stream that stops without an event", async () => {
@@ -74,6 +104,7 @@ test("Retry recovers from a failed start", async () => {
   await openTool("Decibel meter", services);
 
   await pressButton("Retry");
-
   await runDecibelMeterFlow(services);
+
+  expect(screen.queryByText("Couldn't use the microphone")).not.toBeOnTheScreen();
 });

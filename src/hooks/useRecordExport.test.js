@@ -27,16 +27,24 @@ async function startSlowReport() {
   return services;
 }
 
-test("exports only the filtered records, in a file named after the project", async () => {
+test("exports only the filtered records", async () => {
   const { sharing } = await openHistory(CONTENT);
   await selectOption("Flat 2/B");
 
   await exportList("CSV spreadsheet");
 
-  const [{ text, fileName }] = sharing.shareText.mock.lastCall;
-  expect(fileName).toBe("Flat 2 B.csv");
+  const [{ text }] = sharing.shareText.mock.lastCall;
   expect(text).toContain("Flat 2/B,Bedroom");
   expect(text).not.toContain("Counter run");
+});
+
+test("names the file after the filtered project", async () => {
+  const { sharing } = await openHistory(CONTENT);
+  await selectOption("Flat 2/B");
+
+  await exportList("CSV spreadsheet");
+
+  expect(sharing.shareText).toHaveBeenCalledWith(expect.objectContaining({ fileName: "Flat 2 B.csv" }));
 });
 
 test("shares the outlines as DXF", async () => {

@@ -34,8 +34,9 @@ describe.each([
     await setAppState("background");
 
     await setAppState("active");
-
     await runFlow(services);
+
+    expect(services.sensors.isSubscribed(kind)).toBe(true);
   });
 
   test("replaces the reading when the stream goes silent", async () => {
@@ -72,6 +73,8 @@ describe("a silent stream", () => {
     const services = await silenceLevel();
 
     await runLevelFlow(services);
+
+    expect(screen.queryByText("No signal from the sensor")).not.toBeOnTheScreen();
   });
 
   test("is subscribed again on Retry", async () => {

@@ -31,6 +31,7 @@ test("the meter starts on return from granting access in the system settings", a
   await setAppState("background");
   services.permissions.statuses.microphone = "granted";
   await setAppState("active");
-
   await runDecibelMeterFlow(services);
+
+  expect(services.audio.isRunning()).toBe(true);
 });

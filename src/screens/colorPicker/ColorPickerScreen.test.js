@@ -44,11 +44,19 @@ test.each([
 });
 
 describe("a frozen image", () => {
-  test("keeps its color until the picker goes live", async () => {
+  test("keeps its color while the camera moves", async () => {
+    const camera = await openPicker(BLUE);
+    await pressButton("Freeze");
+
+    await aimAt(camera, WARM_WHITE);
+
+    expect(screen.getByText("#0000FF")).toBeOnTheScreen();
+  });
+
+  test("is replaced by the live color on Go live", async () => {
     const camera = await openPicker(BLUE);
     await pressButton("Freeze");
     await aimAt(camera, WARM_WHITE);
-    expect(screen.getByText("#0000FF")).toBeOnTheScreen();
 
     await pressButton("Go live");
 
@@ -116,14 +124,22 @@ describe("a live white reference", () => {
   });
 });
 
-test("stops the camera in the background and reads again on return", async () => {
-  const services = await openTool("Color picker");
+test("stops the camera in the background", async () => {
+  const { camera } = await openTool("Color picker");
 
   await setAppState("background");
-  expect(services.camera.isRunning()).toBe(false);
+
+  expect(camera.isRunning()).toBe(false);
+});
+
+test("reads again after a return to the foreground", async () => {
+  const services = await openTool("Color picker");
+  await setAppState("background");
 
   await setAppState("active");
   await runColorPickerFlow(services);
+
+  expect(services.camera.isRunning()).toBe(true);
 });
 
 test("releases the camera and its torch on Back", async () => {
@@ -142,6 +158,7 @@ test("reads again after Retry once an interruption has ended", async () => {
   services.camera.setBusy(false);
 
   await pressButton("Retry");
-
   await runColorPickerFlow(services);
+
+  expect(services.camera.isRunning()).toBe(true);
 });

@@ -49,14 +49,21 @@ test("shows no note in near silence", async () => {
   expect(screen.getByText("No note")).toBeOnTheScreen();
 });
 
-test("Pause holds the reading and releases the microphone", async () => {
+test("Pause holds the reading", async () => {
   const services = await openAnalyzerAtA4();
 
   await pressButton("Pause");
   await playLowEString(services);
 
   expect(screen.getByTestId("readout")).toHaveTextContent("440.0 Hz");
-  expect(services.audio.isRunning()).toBe(false);
+});
+
+test("Pause releases the microphone", async () => {
+  const { audio } = await openAnalyzerAtA4();
+
+  await pressButton("Pause");
+
+  expect(audio.isRunning()).toBe(false);
 });
 
 test("Resume follows the sound again", async () => {
@@ -90,7 +97,7 @@ test("disposes of a picture once the next one replaces it", async () => {
   expect(dispose).toHaveBeenCalledTimes(1);
 });
 
-test("saves the tone from the moment of Save, with the spectrogram image", async () => {
+test("saves the tone from the moment of Save", async () => {
   const services = await openTool("Frequency analyzer");
   await playLowEString(services);
 
@@ -104,5 +111,13 @@ test("saves the tone from the moment of Save, with the spectrogram image", async
     { label: "Peak", value: expect.closeTo(329.63, 1), unit: "Hz" },
     { label: "Fundamental", value: expect.closeTo(82.41, 1), unit: "Hz" },
   ]);
-  expect(services.files.hasFile(record.snapshotPath)).toBe(true);
+});
+
+test("saves the spectrogram image", async () => {
+  const services = await openAnalyzerAtA4();
+
+  await pressButton("Save");
+  await submitSaveSheet();
+
+  expect(services.files.hasFile(readStoredRecords(services)[0].snapshotPath)).toBe(true);
 });

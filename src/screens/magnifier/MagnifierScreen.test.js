@@ -55,14 +55,21 @@ test("disables the controls that the device lacks and says why", async () => {
   expect(screen.getByText("This camera has no torch or stabilization")).toBeOnTheScreen();
 });
 
-test("stops the camera while frozen and restores the torch on going live", async () => {
+test("stops the camera while frozen", async () => {
   const { camera } = await openTool("Magnifier");
-  await pressButton("Torch", "switch");
 
   await runMagnifierFlow();
+
   expect(camera.isRunning()).toBe(false);
+});
+
+test("restores the torch on going live", async () => {
+  const { camera } = await openTool("Magnifier");
+  await pressButton("Torch", "switch");
+  await runMagnifierFlow();
 
   await pressButton("Go live");
+
   expect(camera.isTorchOn()).toBe(true);
 });
 

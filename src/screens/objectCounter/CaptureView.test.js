@@ -18,13 +18,20 @@ test.each([
   expect(camera.isRunning()).toBe(false);
 });
 
-test("the camera runs only in the foreground", async () => {
+test("stops the camera in the background", async () => {
   const { camera } = await openTool(TITLE);
 
   await setAppState("background");
+
   expect(camera.isRunning()).toBe(false);
+});
+
+test("restarts the camera on return to the foreground", async () => {
+  const { camera } = await openTool(TITLE);
+  await setAppState("background");
 
   await setAppState("active");
+
   expect(camera.isRunning()).toBe(true);
 });
 

@@ -70,16 +70,26 @@ test("a screen reader can correct the count", async () => {
   expectCount("13 objects");
 });
 
-test("shows the progress of a run, and does not save its stale count", async () => {
-  const { contourDetector } = await openCountedPhoto();
-  contourDetector.detect.mockImplementationOnce(
-    (uri, sensitivity, minSize, { onProgress }) => new Promise(() => onProgress(0.6)),
-  );
+describe("a run in progress", () => {
+  async function startPendingRun() {
+    const { contourDetector } = await openCountedPhoto();
+    contourDetector.detect.mockImplementationOnce(
+      (uri, sensitivity, minSize, { onProgress }) => new Promise(() => onProgress(0.6)),
+    );
+    await moveSlider("Sensitivity", 0.8);
+  }
 
-  await moveSlider("Sensitivity", 0.8);
+  test("shows its progress", async () => {
+    await startPendingRun();
 
-  expect(screen.getByLabelText("Counting objects")).toHaveAccessibilityValue({ now: 60 });
-  expect(screen.getByLabelText("Save")).toBeDisabled();
+    expect(screen.getByLabelText("Counting objects")).toHaveAccessibilityValue({ now: 60 });
+  });
+
+  test("disables Save for the stale count", async () => {
+    await startPendingRun();
+
+    expect(screen.getByLabelText("Save")).toBeDisabled();
+  });
 });
 
 test.each([
@@ -100,15 +110,26 @@ test.each([
   expect(screen.queryByLabelText("Retry")).not.toBeOnTheScreen();
 });
 
-test("a failed detection shows a toast and keeps the photo for a retry", async () => {
-  const { contourDetector } = await openTool("Object counter");
-  contourDetector.detect.mockRejectedValueOnce(new Error("decoding failed"));
-  await pressButton("Photos");
-  expect(screen.getByText("Couldn't count the objects in this photo.")).toBeOnTheScreen();
+describe("a failed detection", () => {
+  async function failDetection() {
+    const { contourDetector } = await openTool("Object counter");
+    contourDetector.detect.mockRejectedValueOnce(new Error("decoding failed"));
+    await pressButton("Photos");
+  }
 
-  await pressButton("Retry");
+  test("shows a toast", async () => {
+    await failDetection();
 
-  expectCount("12 objects");
+    expect(screen.getByText("Couldn't count the objects in this photo.")).toBeOnTheScreen();
+  });
+
+  test("keeps the photo for a retry", async () => {
+    await failDetection();
+
+    await pressButton("Retry");
+
+    expectCount("12 objects");
+  });
 });
 
 test("gives advice when nothing is found", async () => {

@@ -141,11 +141,19 @@ test("a tap on a recent conversion restores it", async () => {
   expect(screen.getByTestId("readout")).toHaveTextContent("212 °F");
 });
 
-test("clearing the recent conversions can be undone", async () => {
+test("Clear removes the stored conversions", async () => {
   const services = await openTool(TITLE);
   await dispatchInputEvent("submitEditing");
+
   await pressButton("Clear recent conversions");
+
   expect(readStoredConversions(services)).toEqual([]);
+});
+
+test("clearing the recent conversions can be undone", async () => {
+  await openTool(TITLE);
+  await dispatchInputEvent("submitEditing");
+  await pressButton("Clear recent conversions");
 
   await pressButton("Undo");
 
