@@ -69,7 +69,7 @@ function checkEveryFault(faultKind, checkOutcome) {
   const sequenceArbitrary = fc.array(fc.constantFrom(...Object.keys(OPERATIONS)), { minLength: 4, maxLength: 8 });
   const property = fc.asyncProperty(sequenceArbitrary, async (operationNames) => {
     const { writeCount } = await runWithFault(operationNames, faultKind, Infinity);
-    for (let faultIndex = 0; faultIndex < writeCount; faultIndex += 1) {
+    for (let faultIndex = 0; faultIndex < writeCount; faultIndex++) {
       checkOutcome(await runWithFault(operationNames, faultKind, faultIndex));
     }
   });

@@ -34,7 +34,7 @@ async function setUpRoom({ name, openingCount }) {
   await pressButton(new RegExp(`^${name}, .*No ceiling height`));
   await pressRow("Add ceiling height");
   await pressButton("Save");
-  for (let index = 0; index < openingCount; index += 1) {
+  for (let index = 0; index < openingCount; index++) {
     await pressButton("Add a door");
     await pressButton("Add a window");
   }

@@ -5,7 +5,7 @@ import { computeFingerColor } from "../pulseSignals";
 /** Streams a fingertip at 72 BPM for `durationS`, and renders after each second as a phone would. */
 export async function streamFingertip({ camera }, durationS) {
   camera.setColorSignal((timestampMs) => computeFingerColor(timestampMs, 72));
-  for (let elapsedS = 0; elapsedS < durationS; elapsedS += 1) await advanceTime(1000);
+  for (let elapsedS = 0; elapsedS < durationS; elapsedS++) await advanceTime(1000);
 }
 
 export async function runHeartRateFlow(services) {

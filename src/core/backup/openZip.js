@@ -39,8 +39,9 @@ export async function openZip(source) {
   async function readEntry(path) {
     const entry = entries.get(path);
     if (!entry) throw new BackupError("corrupt", `Entry is missing: ${path}`);
-    if (entry.originalSize > MAX_ENTRY_SIZE_BYTES)
+    if (entry.originalSize > MAX_ENTRY_SIZE_BYTES) {
       throw new BackupError("tooLarge", `${path} exceeds ${MAX_ENTRY_SIZE_BYTES} bytes`);
+    }
 
     const header = createView(await readRange(entry.localOffset, LOCAL_HEADER.size));
     const headerSize =

@@ -25,8 +25,9 @@ export async function writeBackup({ settings, projects, records, readAttachments
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     sizeBytes += chunk.length;
-    if (sizeBytes > MAX_BACKUP_SIZE_BYTES)
+    if (sizeBytes > MAX_BACKUP_SIZE_BYTES) {
       throw new BackupError("tooLarge", `Backup exceeds ${MAX_BACKUP_SIZE_BYTES} bytes`);
+    }
     writeChunk(chunk);
   });
 

@@ -63,8 +63,9 @@ function computeTrimmedMean(histogram, pixelCount, trimFraction) {
   let rank = 0;
   for (let level = 0; rank < endRank; level++) {
     const nextRank = rank + histogram[level];
-    if (nextRank > rank && nextRank > startRank)
+    if (nextRank > rank && nextRank > startRank) {
       sum += level * (Math.min(nextRank, endRank) - Math.max(rank, startRank));
+    }
     rank = nextRank;
   }
   return sum / (endRank - startRank);

@@ -53,8 +53,9 @@ function markDoorways(openings, floorLevelM) {
 }
 
 function selectOutlines(walls, enclosedOutlines, floorOutline) {
-  if (isFullyEnclosed(walls, enclosedOutlines, floorOutline))
+  if (isFullyEnclosed(walls, enclosedOutlines, floorOutline)) {
     return { areaSource: "walls", outlines: enclosedOutlines };
+  }
 
   if (floorOutline.length > 0) {
     const { coveredFraction, missingEdges } = measureWallCoverage(floorOutline, walls);

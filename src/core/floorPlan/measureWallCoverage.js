@@ -32,7 +32,7 @@ function findGaps(edge, walls) {
   const stepM = computeLength(edge) / sampleCount;
   const gaps = [];
   let wasCovered = true;
-  for (let index = 0; index < sampleCount; index += 1) {
+  for (let index = 0; index < sampleCount; index++) {
     const point = interpolatePoints(edge.start, edge.end, (index + 0.5) / sampleCount);
     const isCovered = nearbyWalls.some((wall) => computePointDistance(point, wall) <= MAX_WALL_DISTANCE_M);
     if (!isCovered && wasCovered) gaps.push({ edge, startM: index * stepM });

@@ -53,7 +53,7 @@ function findCrossingEdges(vertices) {
 
   // Sorted by x, an edge needs comparing only with the following edges whose x range overlaps its own.
   edges.sort((a, b) => a.minX - b.minX);
-  for (let sortedIndex = 0; sortedIndex < edges.length; sortedIndex += 1) {
+  for (let sortedIndex = 0; sortedIndex < edges.length; sortedIndex++) {
     const edge = edges[sortedIndex];
     for (
       let nextIndex = sortedIndex + 1;

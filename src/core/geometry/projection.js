@@ -66,7 +66,7 @@ export function projectSegment(worldStart, worldEnd, camera) {
   "worklet";
   let start = convertToCameraSpace(worldStart, camera);
   let end = convertToCameraSpace(worldEnd, camera);
-  for (let planeIndex = 0; planeIndex < FRUSTUM_PLANE_COUNT; planeIndex += 1) {
+  for (let planeIndex = 0; planeIndex < FRUSTUM_PLANE_COUNT; planeIndex++) {
     const startClearance = computeClearance(start, planeIndex, camera);
     const endClearance = computeClearance(end, planeIndex, camera);
     if (startClearance < 0 && endClearance < 0) return null;
@@ -81,7 +81,7 @@ function clipPolygon(vertices, planeIndex, camera) {
   "worklet";
   const clearances = vertices.map((vertex) => computeClearance(vertex, planeIndex, camera));
   const clippedVertices = [];
-  for (let index = 0; index < vertices.length; index += 1) {
+  for (let index = 0; index < vertices.length; index++) {
     const nextIndex = (index + 1) % vertices.length;
     if (clearances[index] >= 0) clippedVertices.push(vertices[index]);
     if (clearances[index] * clearances[nextIndex] < 0) {
@@ -96,7 +96,7 @@ function clipPolygon(vertices, planeIndex, camera) {
 export function projectPolygon(points, camera) {
   "worklet";
   let vertices = points.map((point) => convertToCameraSpace(point, camera));
-  for (let planeIndex = 0; planeIndex < FRUSTUM_PLANE_COUNT; planeIndex += 1) {
+  for (let planeIndex = 0; planeIndex < FRUSTUM_PLANE_COUNT; planeIndex++) {
     vertices = clipPolygon(vertices, planeIndex, camera);
   }
   return vertices.map((vertex) => convertToScreenSpace(vertex, camera));

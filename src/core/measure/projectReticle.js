@@ -25,7 +25,7 @@ export function projectReticle({ normal, snapPoint }, pose) {
   const { xAxis, yAxis } = createPlaneAxes(normal ?? pose.forward);
 
   let path = createDotPath(screenCenter, DOT_RADIUS_PT);
-  for (let index = 0; index < RING_SEGMENT_COUNT; index += 1) {
+  for (let index = 0; index < RING_SEGMENT_COUNT; index++) {
     const angleRad = (2 * Math.PI * (index + 0.5)) / RING_SEGMENT_COUNT;
     const alongX = translatePoint(center, xAxis, radiusM * Math.cos(angleRad));
     const position = projectPoint(translatePoint(alongX, yAxis, radiusM * Math.sin(angleRad)), camera);

@@ -47,7 +47,7 @@ function positionLabel({ start, end }, width, viewWidth) {
 
 function isLabelOverlapping(frame, otherFrames) {
   "worklet";
-  for (let index = otherFrames.length - 1; index >= 0; index -= 1) {
+  for (let index = otherFrames.length - 1; index >= 0; index--) {
     const other = otherFrames[index];
     const isOverlappingX = frame.x < other.x + other.width && other.x < frame.x + frame.width;
     if (isOverlappingX && Math.abs(frame.y - other.y) < LABEL_HEIGHT_PT) return true;

@@ -14,7 +14,7 @@ export function smoothSignal(signal, sigma) {
     const lastIndex = Math.min(signal.length - 1, centerIndex + radius);
     let sum = 0;
     let weightSum = 0;
-    for (let index = Math.max(0, centerIndex - radius); index <= lastIndex; index += 1) {
+    for (let index = Math.max(0, centerIndex - radius); index <= lastIndex; index++) {
       const weight = kernel[index - centerIndex + radius];
       sum += weight * signal[index];
       weightSum += weight;

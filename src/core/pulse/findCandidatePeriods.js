@@ -21,7 +21,7 @@ export function findCandidatePeriods(slope) {
   const powers = smoothSignal(spectrum, SPECTRUM_SIGMA_HZ / binWidthHz);
 
   const peakBins = [];
-  for (let bin = Math.floor(MIN_FREQUENCY_HZ / binWidthHz); bin * binWidthHz <= MAX_FREQUENCY_HZ; bin += 1) {
+  for (let bin = Math.floor(MIN_FREQUENCY_HZ / binWidthHz); bin * binWidthHz <= MAX_FREQUENCY_HZ; bin++) {
     if (powers[bin] > powers[bin - 1] && powers[bin] >= powers[bin + 1]) peakBins.push(bin);
   }
   peakBins.sort((a, b) => powers[b] - powers[a]);

@@ -90,7 +90,7 @@ function compareBeats(signal, firstIndex, secondIndex, radius) {
   const lastOffset = Math.min(radius, signal.length - 1 - secondIndex);
   let product = 0;
   let energy = 0;
-  for (let offset = -Math.min(radius, firstIndex); offset <= lastOffset; offset += 1) {
+  for (let offset = -Math.min(radius, firstIndex); offset <= lastOffset; offset++) {
     const first = signal[firstIndex + offset];
     const second = signal[secondIndex + offset];
     product += first * second;

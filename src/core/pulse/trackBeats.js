@@ -18,11 +18,11 @@ export function trackBeats(signal, period) {
   // scores[index] is the score of the best sequence that ends with a beat at index.
   const scores = [];
   const previousIndices = [];
-  for (let index = 0; index < signal.length; index += 1) {
+  for (let index = 0; index < signal.length; index++) {
     const canBeFirstBeat = index < maxInterval;
     let bestScore = canBeFirstBeat ? 0 : -Infinity;
     let previousIndex = -1;
-    for (let interval = minInterval; interval <= maxInterval && interval <= index; interval += 1) {
+    for (let interval = minInterval; interval <= maxInterval && interval <= index; interval++) {
       const score = scores[index - interval] - penalties[interval];
       if (score > bestScore) {
         bestScore = score;

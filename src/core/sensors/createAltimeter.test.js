@@ -3,7 +3,7 @@ import { createAltimeter } from "./createAltimeter";
 /** Returns an altimeter that has read a linear change in pressure at 1 Hz. */
 function replayRamp(startHpa, endHpa, durationS) {
   const altimeter = createAltimeter();
-  for (let elapsedS = 0; elapsedS <= durationS; elapsedS += 1) {
+  for (let elapsedS = 0; elapsedS <= durationS; elapsedS++) {
     altimeter.addSample({ t: elapsedS * 1000, v: startHpa + ((endHpa - startHpa) * elapsedS) / durationS });
   }
   return altimeter;
@@ -40,7 +40,7 @@ test("setZero makes the current altitude 0", () => {
 test("smooths ±0.03 hPa of noise at 20 Hz", () => {
   const altimeter = createAltimeter();
 
-  for (let index = 0; index < 40; index += 1) altimeter.addSample({ t: index * 50, v: index % 2 ? 1000.03 : 999.97 });
+  for (let index = 0; index < 40; index++) altimeter.addSample({ t: index * 50, v: index % 2 ? 1000.03 : 999.97 });
 
   expect(altimeter.getReading().pressureHpa).toBeCloseTo(1000);
 });

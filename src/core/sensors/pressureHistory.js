@@ -32,7 +32,7 @@ export function computePressureTrend(history, currentSample) {
   let changeHpa = 0;
   let spanMs = 0;
 
-  for (let index = measuredSamples.length - 1; index > 0; index -= 1) {
+  for (let index = measuredSamples.length - 1; index > 0; index--) {
     const earlierSample = measuredSamples[index - 1];
     const laterSample = measuredSamples[index];
     if (isWeatherStep(earlierSample, laterSample)) {

@@ -26,8 +26,9 @@ export function MeasureStatus({ state, aimStore }) {
 
 function getTrackingChip(state, hasTarget) {
   if (isTraceStale(state)) return { label: "Result kept. Clear to measure again", icon: "checkmark-circle" };
-  if (state.tracking.state !== "normal")
+  if (state.tracking.state !== "normal") {
     return { label: TRACKING_MESSAGES[state.tracking.reason].status, tone: "warning" };
+  }
   if (!canAddPoint(state)) return null;
   return hasTarget ? { label: "Surface found", tone: "success" } : { label: "Looking for a surface" };
 }

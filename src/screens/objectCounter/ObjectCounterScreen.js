@@ -26,8 +26,9 @@ export function ObjectCounterScreen() {
   }, [isChecking]);
 
   if (isChecking) return <ToolScreen />;
-  if (photoSource.photo)
+  if (photoSource.photo) {
     return <CountView key={photoSource.photo.uri} photoSource={photoSource} canRetake={canUseCamera} />;
+  }
 
   const pickAction = { label: "Choose a photo", isBusy: photoSource.isLoading, onPress: photoSource.pickPhoto };
   if (canUseCamera) return <CaptureView photoSource={photoSource} pickAction={pickAction} />;

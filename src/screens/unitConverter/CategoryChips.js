@@ -8,8 +8,9 @@ const FREQUENT_CATEGORIES = UNIT_CATEGORIES.slice(0, 10);
 export function CategoryChips({ category, onSelect, onShowAll }) {
   const [row, setRow] = useState({ key: 0, firstCategory: category, visibleCategory: category });
   // A new key remounts the row, which resets its scroll position.
-  if (category !== row.visibleCategory)
+  if (category !== row.visibleCategory) {
     setRow({ key: row.key + 1, firstCategory: category, visibleCategory: category });
+  }
 
   function handleSelect(selectedCategory) {
     setRow({ ...row, visibleCategory: selectedCategory });

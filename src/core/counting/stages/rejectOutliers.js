@@ -9,8 +9,9 @@ const MIN_STRENGTH_RATIO = 0.3;
 
 /** A clean outline may be faint. Any other must be distinct along most of its length, unlike that of a shadow. */
 function isDistinct({ isCircle, edgeSupport, edgeStrength, weakEdgeStrength }, referenceStrength) {
-  if (isCircle || edgeSupport >= CLEAN_OUTLINE_SUPPORT)
+  if (isCircle || edgeSupport >= CLEAN_OUTLINE_SUPPORT) {
     return edgeStrength > MIN_CLEAN_STRENGTH_RATIO * referenceStrength;
+  }
   return (edgeStrength + weakEdgeStrength) / 2 > MIN_STRENGTH_RATIO * referenceStrength;
 }
 

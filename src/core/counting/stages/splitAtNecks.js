@@ -69,8 +69,9 @@ function floodBasins(pixels, distances, width, maxNeckRatio) {
       labels[index] = label;
       for (let side = 0; side < 4; side++) {
         const otherLabel = labels[index + offsets[side]];
-        if (otherLabel !== 0 && otherLabel !== label)
+        if (otherLabel !== 0 && otherLabel !== label) {
           mergeUnlessNeck(basins, label, otherLabel, distance, maxNeckRatio);
+        }
       }
     }
   }
