@@ -1,9 +1,11 @@
 export const MISSING_VALUE_TEXT = "—";
 const MINUS_SIGN = "−";
+// Outweighs floating-point error, so that a half such as 10.075 rounds up.
+const ROUNDING_TOLERANCE = 1e-13;
 
 /** Returns `value` with `decimals` fixed decimal places and a typographic minus sign. Zero has no sign. */
 export function formatNumber(value, decimals) {
-  const digits = Math.abs(value).toFixed(decimals);
+  const digits = (Math.abs(value) * (1 + ROUNDING_TOLERANCE)).toFixed(decimals);
   return value < 0 && Number(digits) !== 0 ? MINUS_SIGN + digits : digits;
 }
 

@@ -81,7 +81,6 @@ function formatIlluminance(value) {
 
 /** Rounds to `decimals` places, but never rounds a positive `value` to zero. */
 function formatQuantity(value, decimals) {
-  // Twelve significant digits remove the conversion's floating-point error, so 123.375 ft² rounds up.
-  const text = formatNumber(Number(value.toPrecision(12)), decimals);
+  const text = formatNumber(value, decimals);
   return value > 0 && Number(text) === 0 ? value.toPrecision(1) : text;
 }

@@ -29,6 +29,10 @@ test("keeps the millimeters of a typed length", () => {
   expect(formatValue({ value: 0.797, unit: "m", isTyped: true }, METRIC)).toBe("0.797 m");
 });
 
+test("rounds a half up", () => {
+  expect(formatValue({ value: 10.075, unit: "m²" }, METRIC)).toBe("10.08 m²");
+});
+
 test("does not round a small area to zero", () => {
   expect(formatValue({ value: 0.3, unit: "m²" }, { ...METRIC, decimals: 0 })).toBe("0.3 m²");
 });

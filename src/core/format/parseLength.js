@@ -1,3 +1,4 @@
+import { normalizeNumericText } from "../text/normalizeNumericText.js";
 import { METERS_PER_FOOT, METERS_PER_INCH } from "./unitFactors.js";
 
 const MAX_TEXT_LENGTH = 60;
@@ -21,7 +22,7 @@ const TERM_PATTERN = /^((?:\d+[ -]+)?\d+\/\d+|\d*[.,]\d+|\d+\.?) ?(['"]|[a-z]+)?
  */
 export function parseLength(text, unitSystem) {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const terms = splitTerms(normalizeText(text));
+  const terms = splitTerms(normalizeLengthText(text, unitSystem));
   if (terms.length === 0) return null;
 
   const defaultUnit = unitSystem === "imperial" ? FOOT : METER;
@@ -32,7 +33,10 @@ export function parseLength(text, unitSystem) {
     const impliedUnit = previousUnit ? previousUnit.subunit : defaultUnit;
     const unit = unitText ? UNITS.find(({ pattern }) => pattern.test(unitText)) : impliedUnit;
     if (!unit || (previousUnit && !canFollowUnit(unit, previousUnit))) return null;
-    lengthM += parseMixedNumber(numberText) * unit.sizeM;
+    const termM = parseMixedNumber(numberText) * unit.sizeM;
+    // A term that fills the previous unit, as in 15' 66", is a typing error.
+    if (previousUnit && termM > previousUnit.sizeM) return null;
+    lengthM += termM;
     previousUnit = unit;
   }
   return Number.isFinite(lengthM) ? lengthM : null;
@@ -49,22 +53,17 @@ export function parseCorrectedLength(text, unitSystem, measuredM) {
   return candidatesM.find(isNearMeasurement) ?? parseLength(text, unitSystem);
 }
 
-function normalizeText(text) {
-  return (
-    text
-      .replace(/[′’‘´`]/g, "'")
-      .replace(/[″“”]|''/g, '"')
-      // NFKC expands "¼" to "1⁄4", so a space must separate it from a preceding whole number.
-      .replace(/[¼-¾⅐-⅞]/g, " $&")
-      .normalize("NFKC")
-      .replace(/\s+/g, " ")
-      .replace(/ ?[⁄/] ?/g, "/")
-      .replace(/[–—−]/g, "-")
-      .toLowerCase()
-      .trim()
-      // Three digits after a separator are thousands in a millimeter figure: "2,440 mm" is 2440 mm.
-      .replace(/^([1-9]\d{0,2})[ ,.](\d{3})(?= ?(mm|millimet))/, "$1$2")
-  );
+function normalizeLengthText(text, unitSystem) {
+  const normalizedText = normalizeNumericText(text)
+    .replace(/[′‘´`]/g, "'")
+    .replace(/[″“”]|''/g, '"')
+    // Three digits after a separator are thousands where they would be implausible decimals: "2,440 mm", "1,200 in".
+    .replace(/^([1-9]\d{0,2})[ .](\d{3})(?= ?(mm|millimet))/, "$1$2")
+    .replace(/^([1-9]\d{0,2}),(\d{3})(?= ?(mm|millimet|[cfiy'"]))/, "$1$2");
+  if (unitSystem === "metric") return normalizedText;
+
+  // "15 6" and "15-6 1/2" are feet and inches, whereas "15 1/2" is one mixed number.
+  return normalizedText.replace(/^([1-9]\d{0,2}),(\d{3})$/, "$1$2").replace(/^(\d+)[ -]+(?=\d+(?![\d/]))/, "$1' ");
 }
 
 /** Returns the terms of `text`, or an empty array if any part of it is not a term. */
@@ -84,11 +83,12 @@ function canFollowUnit(unit, previousUnit) {
   return unit.isImperial === previousUnit.isImperial && unit.sizeM < previousUnit.sizeM;
 }
 
+/** Returns NaN for an improper fraction, because "73/8" is "7 3/8" with its space missing. */
 function parseMixedNumber(numberText) {
   if (!numberText.includes("/")) return Number(numberText.replace(",", "."));
   const [denominator, numerator, wholePart = 0] = numberText
     .split(/[ /-]+/)
     .map(Number)
     .reverse();
-  return wholePart + numerator / denominator;
+  return numerator < denominator ? wholePart + numerator / denominator : NaN;
 }

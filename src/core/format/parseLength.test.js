@@ -17,6 +17,11 @@ test.each([
   [`3/8"`, 0.375],
   ["12.5", 150],
   ["2 yd", 72],
+  ["15 6", 186],
+  [`15-6 1/2"`, 186.5],
+  ["15 1/2", 186],
+  [`15 11/16"`, 15.6875],
+  ["1,200 in", 1200],
 ])("reads %s as %d inches", (text, expectedInches) => {
   expect(parseLength(text, "imperial") / 0.0254).toBeCloseTo(expectedInches, 9);
 });
@@ -31,16 +36,29 @@ test.each([
   ["1m 20cm", 1.2],
   [".5 metres", 0.5],
   ["6 ft", 1.8288],
+  ["٢ m", 2],
 ])("reads %s as %d m", (text, expectedM) => {
   expect(parseLength(text, "metric")).toBeCloseTo(expectedM, 9);
 });
 
-test.each(["", "abc", "-2 m", "−2", "1/0 in", "2 3", "1.2.3", "3 in 2 ft", "2 m 3 in", "5 kg", "1e3", "m"])(
-  "rejects %j",
-  (text) => {
-    expect(parseLength(text, "metric")).toBeNull();
-  },
-);
+test.each([
+  "",
+  "abc",
+  "-2 m",
+  "−2",
+  "1/0 in",
+  "2 3",
+  "1.2.3",
+  "3 in 2 ft",
+  "2 m 3 in",
+  "5 kg",
+  "1e3",
+  "m",
+  `2'73/8"`,
+  `15'66"`,
+])("rejects %j", (text) => {
+  expect(parseLength(text, "metric")).toBeNull();
+});
 
 test.each([
   ["metric", 0.0005],

@@ -1,3 +1,5 @@
+import { normalizeNumericText } from "../text/normalizeNumericText.js";
+
 export const MAX_SIGNIFICANT_DIGITS = 15;
 
 const MAX_TEXT_LENGTH = 60;
@@ -27,7 +29,7 @@ const ERRORS = {
  * @returns {{value?: number, error?: string}} `error` is a message for the user. Blank text gives neither.
  */
 export function parseNumberInput(text, decimalSeparator) {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeNumericText(text);
   if (normalizedText === "") return {};
   if (normalizedText.length > MAX_TEXT_LENGTH) return { error: ERRORS.tooLong };
 
@@ -36,24 +38,6 @@ export function parseNumberInput(text, decimalSeparator) {
     ? parseFraction(unsignedText)
     : parseDecimal(unsignedText, decimalSeparator);
   return normalizedText.startsWith("-") && result.value > 0 ? { value: -result.value } : result;
-}
-
-function normalizeText(text) {
-  return (
-    text
-      // NFKC on the whole text would turn "10³" into "103", so it covers only fractions and full-width forms.
-      .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize("NFKC")}`)
-      .replace(/[！-～]/g, (character) => character.normalize("NFKC"))
-      // Both Arabic digit blocks start at a multiple of 16.
-      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .replace(/\u066b/g, ".")
-      .replace(/[’\u066c]/g, "'")
-      .replace(/[‐-—−]/g, "-")
-      .replace(/\s+/g, " ")
-      .replace(/ ?[⁄/] ?/g, "/")
-      .toLowerCase()
-      .trim()
-  );
 }
 
 function parseFraction(text) {
