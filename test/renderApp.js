@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Image } from "react-native";
 import App from "../App";
 import { advanceTime, SETTLE_DURATION_MS } from "./clock";
 import { createFakeServices } from "./createFakeServices";
@@ -6,6 +7,10 @@ import { createFakeServices } from "./createFakeServices";
 export { advanceTime, setAppState } from "./clock";
 
 const IMAGE_RENDER_DURATION_MS = 200;
+
+beforeEach(() => {
+  jest.spyOn(Image, "getSize").mockImplementation((uri, onSuccess) => onSuccess(800, 600));
+});
 
 /** Renders the real App with fake timers, and resolves to `services` once Home is visible. */
 export async function renderApp(services = createFakeServices()) {

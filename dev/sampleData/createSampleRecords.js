@@ -91,13 +91,13 @@ function createEarlierRecords(nowMs) {
       name: "Key light",
       projectId: STUDIO.id,
       createdAt: getTimestamp(1, 14, 50),
-      values: [{ label: "Illuminance", value: 1250, unit: "lx" }],
+      values: [{ label: "Light level (estimate)", value: 1250, unit: "lx" }],
     },
     {
       toolId: "objectCounter",
       name: "Deck screws",
       createdAt: getTimestamp(1, 9, 12),
-      values: [{ label: "Count", value: 48, unit: "" }],
+      values: [{ label: "Objects", value: 48, unit: "" }],
     },
     {
       toolId: "dimension",

@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useWriteErrorToast } from "../hooks/useToast";
 import { Button } from "./Button";
-import { ConfirmDialog } from "./ConfirmDialog";
-import { Sheet } from "./Sheet";
+import { EditingSheet } from "./EditingSheet";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
 
@@ -14,24 +13,10 @@ import { TextField } from "./TextField";
  */
 export function FormSheet({ title, onClose, ...formProps }) {
   const [isEdited, setIsEdited] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
   return (
-    <>
-      <Sheet title={title} isLocked={isEdited} onClose={isEdited ? () => setIsConfirmingDiscard(true) : onClose}>
-        <Form {...formProps} onEdit={() => setIsEdited(true)} onFinish={onClose} />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you typed will be lost."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
-    </>
+    <EditingSheet title={title} isEdited={isEdited} onClose={onClose}>
+      <Form {...formProps} onEdit={() => setIsEdited(true)} onFinish={onClose} />
+    </EditingSheet>
   );
 }
 

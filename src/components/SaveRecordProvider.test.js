@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../test/createFakeServices";
-import { addFloorPoints } from "../../test/measureActions";
+import { addFloorPoints, typeLength } from "../../test/measureActions";
 import { createProject, readStoredProjects, seedProjects } from "../../test/projects";
 import { readStoredRecords } from "../../test/records";
 import { enterText, pressButton, relaunchApp, renderApp, selectOption, submitSaveSheet } from "../../test/renderApp";
@@ -83,4 +83,31 @@ test("preselects no project when the last one no longer exists", async () => {
   await openSaveSheet();
 
   expect(screen.getByLabelText("None")).toBeChecked();
+});
+
+test("closing with a typed name asks first", async () => {
+  await enterText("Name", "Hall width");
+
+  await pressButton("Close");
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("saving again after a typed length replaces the record", async () => {
+  await submitSaveSheet("Hall width");
+
+  await typeLength("distance", "1.02");
+  await pressButton("Save");
+  await submitSaveSheet();
+
+  const records = readStoredRecords(services).filter(({ deletedAt }) => deletedAt === null);
+  expect(records).toMatchObject([{ name: "Hall width", values: [{ value: 1.02 }] }]);
+});
+
+test("a saved result opens its record", async () => {
+  await submitSaveSheet("Hall width");
+
+  await pressButton("View saved record");
+
+  expect(screen.getByText("Hall width")).toBeOnTheScreen();
 });

@@ -7,10 +7,10 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useFormatOptions } from "../hooks/useSettings";
 import { useWriteErrorToast } from "../hooks/useToast";
 import { Button } from "./Button";
+import { EditingSheet } from "./EditingSheet";
 import { ProjectPicker } from "./ProjectPicker";
 import { fitReadoutSize, Readout } from "./Readout";
 import { RecordIcon } from "./RecordIcon";
-import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
 
@@ -18,6 +18,7 @@ import { TextField } from "./TextField";
 const HEADER_CONTROLS_WIDTH_PT = 152;
 
 export function SaveSheet({ draft, onClose, ...formProps }) {
+  const [isEdited, setIsEdited] = useState(false);
   const headlineParts = formatHeadlineParts(draft, useFormatOptions());
   const headlineWidthPt = useWindowDimensions().width - HEADER_CONTROLS_WIDTH_PT;
   const header = (
@@ -33,9 +34,9 @@ export function SaveSheet({ draft, onClose, ...formProps }) {
   );
 
   return (
-    <Sheet header={header} onClose={onClose}>
-      <SaveForm {...formProps} />
-    </Sheet>
+    <EditingSheet header={header} isEdited={isEdited} onClose={onClose}>
+      <SaveForm {...formProps} onEdit={() => setIsEdited(true)} />
+    </EditingSheet>
   );
 }
 
@@ -47,7 +48,7 @@ function SaveForm({ initialFields, onEdit, onSave }) {
   function handleEdit(changes) {
     setFields((currentFields) => ({ ...currentFields, ...changes }));
     setErrors({});
-    onEdit(changes);
+    if (changes.name || changes.note || changes.newProjectName) onEdit();
   }
 
   async function submitForm() {

@@ -7,6 +7,7 @@ import { useTheme } from "../hooks/useTheme";
 import { MAX_CONTENT_WIDTH_PT, RADII_PT } from "../theme/tokens";
 
 export const CLOSE_DURATION_MS = 220;
+const MIN_OPEN_INDEX = -0.02;
 const DRAG_THRESHOLDS_PT = [-10, 10];
 
 /** The backdrop and draggable surface of a Sheet. After `ref.closeSurface()`, it slides out and takes no input. */
@@ -27,10 +28,15 @@ export function SheetSurface({ ref, isLocked, onClose, children }) {
     },
   }));
 
+  function handleBackdropPress() {
+    // The second tap of a double tap arrives while the sheet is still opening.
+    if (animatedIndex.get() > MIN_OPEN_INDEX) onClose();
+  }
+
   return (
     <View aria-hidden={isClosing} pointerEvents={isClosing ? "box-only" : "auto"} className="absolute inset-0">
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable accessible={false} className="flex-1 bg-black/50" onPress={onClose} />
+        <Pressable accessible={false} className="flex-1 bg-black/50" onPress={handleBackdropPress} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}

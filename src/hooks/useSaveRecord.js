@@ -8,6 +8,7 @@ export const SaveRecordContext = createContext(null);
  * `method`, `points`, `swatch`, `session` or `roomPlan`), and these optional properties:
  * - `samples`: the session's {t, v} samples.
  * - `createSnapshot()`: resolves to the URI of a temporary JPEG, or null.
+ * - `isCorrection`: the record replaces the one that this tool saved last, and inherits its name, note and project.
  * - `onSaved(record)`: called after the record is stored.
  */
 export function useSaveRecord() {

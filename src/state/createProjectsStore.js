@@ -18,8 +18,8 @@ export function createProjectsStore({ storage, createId }) {
     async function loadProjects() {
       try {
         const keys = (await storage.listKeys()).filter((key) => key.startsWith(PROJECT_KEY_PREFIX));
-        const { entries } = await readEntries({ storage, keys, schema: projectSchema });
-        set({ projects: entries.sort(compareNewestFirst), status: "ready" });
+        const { entries, unreadableCount } = await readEntries({ storage, keys, schema: projectSchema });
+        set({ projects: entries.sort(compareNewestFirst), unreadableCount, status: "ready" });
       } catch {
         set({ status: "failed" });
       }
@@ -52,6 +52,7 @@ export function createProjectsStore({ storage, createId }) {
     return {
       projects: [],
       status: "loading",
+      unreadableCount: 0,
       loadProjects: () => enqueueTask(loadProjects),
       /** Inserts or replaces a complete project. */
       putProject: (project) => enqueueTask(() => putProject(project)),

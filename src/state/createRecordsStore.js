@@ -71,7 +71,9 @@ export function createRecordsStore({ storage, files, createId }) {
     }
 
     function updateRecord(recordId, changes) {
-      return putRecord({ ...findRecord(recordId), ...changes, updatedAt: Date.now() });
+      const record = findRecord(recordId);
+      const changedFields = typeof changes === "function" ? changes(record) : changes;
+      return putRecord({ ...record, ...changedFields, updatedAt: Date.now() });
     }
 
     async function deleteRecord(recordId) {
@@ -97,6 +99,7 @@ export function createRecordsStore({ storage, files, createId }) {
       saveRecord: (draft) => enqueueTask(() => saveRecord(draft)),
       /** Inserts or replaces a complete record. `attachments` is {snapshotBytes, samples}, both optional. */
       putRecord: (record, attachments) => enqueueTask(() => putRecord(record, attachments)),
+      /** `changes` is the fields to replace, or a function that returns them for the latest version of the record. */
       updateRecord: (recordId, changes) => enqueueTask(() => updateRecord(recordId, changes)),
       deleteRecord: (recordId) => enqueueTask(() => deleteRecord(recordId)),
       undoDelete: (recordId) => enqueueTask(() => undoDelete(recordId)),

@@ -89,3 +89,12 @@ test("the next launch finishes a pending delete", async () => {
 
   expect([...services.storage.items.keys()]).toEqual(["record:r3", "record:r1"]);
 });
+
+test("queued updates each build on the previous one", async () => {
+  const store = await launchStore();
+  const appendToNote = (text) => store.getState().updateRecord("r3", ({ note }) => ({ note: note + text }));
+
+  await Promise.all([appendToNote("a"), appendToNote("b")]);
+
+  expect(store.getState().records[0].note).toBe("ab");
+});

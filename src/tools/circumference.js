@@ -15,7 +15,7 @@ export const CIRCUMFERENCE_TOOL = {
       "Trace edge: add points around the edge, then tap Done.",
     ],
     tips: [
-      "A trace joins points with straight lines, so it reads short. When the points lie on a circle, that circle is shown too.",
+      "A trace joins points with straight lines, so it reads short. When five or more points lie on a circle, that circle is shown too.",
       TYPED_LENGTH_TIP,
     ],
     limits: [AR_ACCURACY_LIMIT],

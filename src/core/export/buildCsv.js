@@ -1,6 +1,7 @@
 import { formatISO9075 } from "date-fns/formatISO9075";
 import Papa from "papaparse";
 import { convertValue } from "../format/formatValue.js";
+import { listRoomSetupValues } from "../materials/roomQuantities.js";
 import { listTextRows } from "../records/describeRecord.js";
 import { getToolTitle } from "../records/toolIds.js";
 
@@ -29,10 +30,12 @@ export function buildCsv(measurements, { unitSystem, projects = [], decimalSepar
     return [item.label, needsComma ? String(number).replace(".", ",") : number, unit, ""];
   }
 
-  function createRows({ createdAt, projectId, name, toolId, values, swatch, details, note }) {
+  function createRows(record) {
+    const { createdAt, projectId, name, toolId, values, swatch, details, note } = record;
     const recordCells = [formatISO9075(createdAt), projectNames.get(projectId) ?? "", name, getToolTitle(toolId)];
     const textCells = listTextRows({ swatch, details }).map(({ label, text }) => [label, "", "", text]);
-    return [...values.map(createValueCells), ...textCells].map((cells) => [...recordCells, ...cells, note]);
+    const valueCells = [...values, ...listRoomSetupValues(record)].map(createValueCells);
+    return [...valueCells, ...textCells].map((cells) => [...recordCells, ...cells, note]);
   }
 
   const rows = [COLUMN_NAMES, ...measurements.flatMap(createRows)];

@@ -63,3 +63,9 @@ test("keeps a negative value a number", () => {
 test("uses semicolons and decimal commas for a comma locale", () => {
   expect(buildCsv([ALTITUDE_RECORD], { unitSystem: "metric", decimalSeparator: "," })).toContain(";Altitude;-1,5;m;");
 });
+
+test("adds the wall area of a room with a ceiling height", () => {
+  const rows = exportRows(createAreaRecord({ roomSetup: { ceilingHeightM: 2.5 } }));
+
+  expect(rows).toContainEqual(expect.objectContaining({ Label: "Wall area, less openings", Value: "35" }));
+});

@@ -30,6 +30,20 @@ export function computeRoomQuantities(record) {
   return record.roomPlan ? getScanQuantities(record.roomPlan) : computeAreaQuantities(record);
 }
 
+/** Returns the ValueItems that the user's ceiling height, doors and windows add to an Area record. */
+export function listRoomSetupValues(record) {
+  if (!record.roomSetup?.ceilingHeightM || getSurface(record) === "wall") return [];
+  const { ceilingHeightM, doors = NO_OPENINGS, windows = NO_OPENINGS } = record.roomSetup;
+  const { wallAreaM2, baseboardLengthM } = computeAreaQuantities(record);
+  return [
+    { label: "Ceiling height", value: ceilingHeightM, unit: "m" },
+    { label: "Doors", value: doors.count, unit: "" },
+    { label: "Windows", value: windows.count, unit: "" },
+    { label: "Wall area, less openings", value: wallAreaM2, unit: "m²" },
+    { label: "Baseboard", value: baseboardLengthM, unit: "m" },
+  ];
+}
+
 /** Returns the unrounded sum of a list of RoomQuantities. A sum is null if each of its terms is. */
 export function sumRoomQuantities(quantitiesList) {
   function sumQuantity(key) {

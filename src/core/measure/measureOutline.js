@@ -103,6 +103,10 @@ function scalePolygon(points, { typedLengths }) {
 
   return {
     points: typedLabel ? points.map((point) => interpolatePoints(points[0], point, scale)) : points,
-    lengthValues: labels.map((label, index) => createLengthValue(appliedTrace, label, edgeLengthsM[index] * scale)),
+    lengthValues: labels.map((label, index) => ({
+      ...createLengthValue(appliedTrace, label, edgeLengthsM[index]),
+      value: edgeLengthsM[index] * scale,
+      isScaleReference: true,
+    })),
   };
 }

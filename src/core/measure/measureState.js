@@ -1,5 +1,11 @@
 import { computeDistance } from "../geometry/vector.js";
-import { createTrace, findOutlineProblem, isTraceComplete, isTracingOutline } from "./trace.js";
+import {
+  createTrace,
+  findOutlineProblem,
+  isTraceComplete,
+  isTracingOutline,
+  MIN_OUTLINE_POINT_COUNT,
+} from "./trace.js";
 
 export const MAX_POINT_COUNT = 50;
 // Slightly under 5 mm, so that floating-point error cannot reject a spacing of exactly 5 mm.
@@ -36,6 +42,17 @@ export function getStatus({ permission, tracking, trace, savedTrace }) {
 /** Returns whether the points are relative to a world origin that no longer exists. */
 export function isTraceStale({ trace, tracking }) {
   return trace.points.length > 0 && trace.sessionId !== tracking.sessionId;
+}
+
+/** Returns whether leaving would lose a result or a started outline. Switching modes does not discard one; Clear does. */
+export function hasUnsavedWork({ trace, undoStack, savedTrace }) {
+  const previousTrace = undoStack.at(-1);
+  const isAfterModeSwitch =
+    trace.points.length === 0 && previousTrace !== undefined && previousTrace.mode !== trace.mode;
+  const latestTrace = isAfterModeSwitch ? previousTrace : trace;
+  return (
+    latestTrace !== savedTrace && (isTraceComplete(latestTrace) || latestTrace.points.length >= MIN_OUTLINE_POINT_COUNT)
+  );
 }
 
 export function canAddPoint(state) {

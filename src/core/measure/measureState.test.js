@@ -1,7 +1,8 @@
-import { canAddPoint, createMeasureState, getStatus, reduceMeasureState } from "./measureState.js";
+import { canAddPoint, createMeasureState, getStatus, hasUnsavedWork, reduceMeasureState } from "./measureState.js";
 import { AREA_MODE } from "./modes/area.js";
 import { DIAMETER_MODE } from "./modes/diameter.js";
 import { PATH_MODE } from "./modes/path.js";
+import { isOutlineUneven } from "./trace.js";
 
 const setTracking = (state, reason = null, sessionId = 1) => ({
   type: "setTracking",
@@ -98,6 +99,29 @@ test.each([
 
 test("a vertical outline closes with a depth scanner", () => {
   expect(getStatus(reduceWhileTracking(AREA_MODE, [...WALL_TRIANGLE, CLOSE_OUTLINE]))).toBe("result");
+});
+
+test.each([
+  ["two corners", false, WALL_TRIANGLE.slice(0, 2)],
+  ["three corners", true, WALL_TRIANGLE],
+  ["a cleared outline", false, [...WALL_TRIANGLE, { type: "clear" }]],
+  ["an outline before a mode switch", true, [...WALL_TRIANGLE, { type: "selectMode", mode: DIAMETER_MODE }]],
+])("that %s is unsaved work is %s", (_, expected, actions) => {
+  expect(hasUnsavedWork(reduceWhileTracking(AREA_MODE, actions))).toBe(expected);
+});
+
+test.each([
+  [0.05, false],
+  [0.6, true],
+])("that an outline with one corner %d m up is uneven is %s", (heightM, expected) => {
+  const { trace } = reduceWhileTracking(AREA_MODE, [
+    addPoint(0, 0),
+    addPoint(4, 0),
+    addPoint(4, 3),
+    addPoint(0, 3, heightM),
+  ]);
+
+  expect(isOutlineUneven(trace)).toBe(expected);
 });
 
 describe("when the world origin changes", () => {

@@ -11,8 +11,8 @@ export const EMPTY_MEASUREMENT = { values: [], shape: { edges: [], faces: [] } }
 
 /** Returns the ValueItem for a length that the user can type over. */
 export function createLengthValue({ typedLengths }, label, measuredM, color = "blue") {
-  if (label in typedLengths) return { label, value: typedLengths[label], unit: "m", color, isTyped: true };
-  return { label, value: measuredM, unit: "m", color };
+  if (label in typedLengths) return { label, value: typedLengths[label], unit: "m", color, measuredM, isTyped: true };
+  return { label, value: measuredM, unit: "m", color, measuredM };
 }
 
 export function createLabelledEdge(start, end, value) {

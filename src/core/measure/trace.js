@@ -1,5 +1,7 @@
 import { analyzeOutline } from "../geometry/outline.js";
+import { fitPlane } from "../geometry/plane.js";
 import { convertToRadians } from "../math/numbers.js";
+import { computeElevation } from "./baseSurface.js";
 
 /**
  * @typedef {Point3 & {source: "depth" | "plane" | "estimate", normal: Point3 | null}} Hit
@@ -28,6 +30,7 @@ import { convertToRadians } from "../math/numbers.js";
  */
 
 export const MIN_OUTLINE_POINT_COUNT = 3;
+const MAX_PLANE_DISTANCE_M = 0.05;
 /** A surface more than 60° from horizontal counts as vertical. */
 export const MIN_LEVEL_NORMAL_Y = Math.cos(convertToRadians(60));
 
@@ -51,6 +54,13 @@ export function findOutlineProblem({ mode, points }, hasDepthScanner) {
   if (crossingEdgeIndices.length > 0) return "crossed";
   if (mode.needsDepthWhenVertical && !hasDepthScanner && plane.normal.y < MIN_LEVEL_NORMAL_Y) return "vertical";
   return null;
+}
+
+/** Returns whether a point lies far from the outline's plane, as when a floor corner was placed on furniture. */
+export function isOutlineUneven({ points }) {
+  if (points.length <= MIN_OUTLINE_POINT_COUNT) return false;
+  const { origin, normal } = fitPlane(points);
+  return points.some((point) => Math.abs(computeElevation(point, origin, normal)) > MAX_PLANE_DISTANCE_M);
 }
 
 /** Measures `trace`, as if `livePoint` had been added when there is one. */

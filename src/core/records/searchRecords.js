@@ -20,13 +20,17 @@ export function getSearchText(record) {
   return searchText;
 }
 
-/** Returns the records that contain every term of `query`. A null `toolId` or `projectId` matches all. */
-export function searchRecords(records, { query = "", toolId = null, projectId = null }) {
+/**
+ * Returns the records that contain every term of `query`, in their own text or in the name of their project among
+ * `projects`. A null `toolId` or `projectId` matches all.
+ */
+export function searchRecords(records, { query = "", toolId = null, projectId = null, projects = [] }) {
   let matches = records;
   if (toolId) matches = matches.filter((record) => record.toolId === toolId);
   if (projectId) matches = matches.filter((record) => record.projectId === projectId);
   for (const term of splitSearchTerms(query)) {
-    matches = matches.filter((record) => getSearchText(record).includes(term));
+    const projectIds = projects.filter(({ name }) => normalizeSearchText(name).includes(term)).map(({ id }) => id);
+    matches = matches.filter((record) => getSearchText(record).includes(term) || projectIds.includes(record.projectId));
   }
   return matches;
 }

@@ -6,6 +6,7 @@ import { Icon } from "../../components/Icon";
 import { SaveButton } from "../../components/SaveButton";
 import { Text } from "../../components/Text";
 import { ToolScreen } from "../../components/ToolScreen";
+import { UnsavedResultGuard } from "../../components/UnsavedResultGuard";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useSaveRecord } from "../../hooks/useSaveRecord";
 import { FingerGuide } from "./FingerGuide";
@@ -73,6 +74,7 @@ function ResultButtons({ rateBpm, onStart }) {
     <>
       <Button label="New reading" variant="secondary" className="flex-1" onPress={onStart} />
       <SaveButton isSaved={isSaved} className="flex-1" onPress={handleSave} />
+      <UnsavedResultGuard hasUnsavedResult={!isSaved} />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { ExportMenu } from "../../components/ExportMenu";
 import { ExportProgress } from "../../components/ExportProgress";
 import { IconWell } from "../../components/IconWell";
 import { ListGroup, ListRow } from "../../components/List";
-import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { StateView } from "../../components/StateView";
+import { UnreadableDataNotice } from "../../components/UnreadableDataNotice";
 import { formatCount } from "../../core/format/formatNumber";
 import { useRecordExport } from "../../hooks/useRecordExport";
 import { useProjects, useRecords } from "../../hooks/useStores";
@@ -16,7 +16,6 @@ import { HistoryList } from "./HistoryList";
 import { useHistoryFilter } from "./useHistoryFilter";
 
 export function HistoryScreen() {
-  const unreadableCount = useRecords((state) => state.unreadableCount);
   const filter = useHistoryFilter();
   const { openMenu, isExporting, menuProps, progressProps } = useRecordExport(
     filter.project?.name ?? "Measurements",
@@ -32,11 +31,7 @@ export function HistoryScreen() {
       footer={progressProps && <ExportProgress {...progressProps} />}
       isScrollable={false}
     >
-      {unreadableCount > 0 && (
-        <View className="px-4 py-1">
-          <Notice message={`${formatCount(unreadableCount, "record")} couldn't be read. Nothing was deleted.`} />
-        </View>
-      )}
+      <UnreadableDataNotice consequence="Nothing was deleted." className="px-4 py-1" />
       <HistoryContent filter={filter} />
       {menuProps && <ExportMenu title={`Export ${formatCount(matchCount, "record")}`} {...menuProps} />}
     </Screen>

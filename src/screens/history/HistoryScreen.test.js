@@ -35,6 +35,7 @@ test("captions a row with its project, or with its tool when the project is miss
 
 test.each([
   ["kuche", ["Küche"]],
+  ["maple", ["Küche"]],
   ["PLANKS oak", ["Bedroom"]],
 ])("a search for %p finds %p", async (query, expectedNames) => {
   await openHistory(CONTENT);

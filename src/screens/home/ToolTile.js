@@ -42,7 +42,7 @@ export function ToolTile({ tool, layout, className }) {
           {tool.requirement === "depthScanner" && <DepthScannerBadge />}
         </View>
       ) : (
-        <Text variant="caption" weight="semibold" className={isStacked ? "text-center" : "flex-1"}>
+        <Text variant="caption" weight="semibold" className={isStacked ? "max-w-full text-center" : "flex-1"}>
           {tool.title}
         </Text>
       )}

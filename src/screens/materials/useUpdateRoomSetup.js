@@ -8,7 +8,7 @@ export function useUpdateRoomSetup(record) {
 
   return async function updateRoomSetup(changes) {
     try {
-      await updateRecord(record.id, { roomSetup: { ...record.roomSetup, ...changes } });
+      await updateRecord(record.id, ({ roomSetup }) => ({ roomSetup: { ...roomSetup, ...changes } }));
       return true;
     } catch {
       showWriteError("Couldn't save that change");

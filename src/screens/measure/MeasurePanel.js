@@ -6,7 +6,8 @@ import { PanelHint } from "../../components/PanelHint";
 import { SaveButton } from "../../components/SaveButton";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { canAddPoint, getStatus } from "../../core/measure/measureState";
-import { findOutlineProblem, isTraceComplete, isTracingOutline } from "../../core/measure/trace";
+import { findOutlineProblem, isOutlineUneven, isTraceComplete, isTracingOutline } from "../../core/measure/trace";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { LengthChips } from "./LengthChips";
 import { LiveReadout, ResultReadout } from "./MeasureReadout";
 import { NOTICE_MESSAGES, TRACKING_MESSAGES } from "./measureText";
@@ -14,12 +15,15 @@ import { NOTICE_MESSAGES, TRACKING_MESSAGES } from "./measureText";
 export function MeasurePanel({ state, dispatch, modes, aimStore, placedValues, onAddPoint, onEditValue, onSave }) {
   const { trace } = state;
   const isComplete = isTraceComplete(trace);
+  const isCompact = useIsCompact();
+  const hasSpaceForModes = trace.points.length === 0 || (isComplete && !isCompact);
+  const hasAddButton = !isComplete || trace.mode.isExtendable;
   const hint = getHint(state);
   const modeOptions = modes.map((mode) => ({ value: mode, label: mode.label, icon: mode.icon }));
 
   return (
     <>
-      {modes.length > 1 && (trace.points.length === 0 || isComplete) && (
+      {modes.length > 1 && hasSpaceForModes && (
         <SegmentedControl
           label="Mode"
           options={modeOptions}
@@ -50,7 +54,7 @@ export function MeasurePanel({ state, dispatch, modes, aimStore, placedValues, o
             onPress={() => dispatch({ type: "clear" })}
           />
         </View>
-        {(!isComplete || trace.mode.isExtendable) && (
+        {hasAddButton && (
           <ActionButton
             icon="add"
             label="Add Point"
@@ -59,7 +63,8 @@ export function MeasurePanel({ state, dispatch, modes, aimStore, placedValues, o
             onPress={onAddPoint}
           />
         )}
-        <View className="flex-1">
+        {/* Save, and not Clear, takes the position of Add Point, so a double tap cannot clear the result. */}
+        <View style={{ flex: hasAddButton ? 1 : 1.7 }}>
           <FinishButton state={state} onDone={() => dispatch({ type: "closeOutline" })} onSave={onSave} />
         </View>
       </View>
@@ -88,5 +93,7 @@ function getHint({ trace, tracking, notice, hasDepthScanner }) {
 
   const problem = isTracingOutline(trace) && trace.points.length > 0 && findOutlineProblem(trace, hasDepthScanner);
   if (problem) return { message: NOTICE_MESSAGES[problem], isWarning: problem !== "tooFewPoints" };
+  if (isTracingOutline(trace) && isOutlineUneven(trace))
+    return { message: "A point may be off the surface", isWarning: true };
   return { message: trace.mode.getHint(trace) };
 }

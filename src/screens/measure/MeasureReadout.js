@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { fitReadoutSize, Readout } from "../../components/Readout";
 import { Text } from "../../components/Text";
@@ -6,11 +6,8 @@ import { UnitSystemControl } from "../../components/UnitSystemControl";
 import { formatValue, formatValueParts } from "../../core/format/formatValue";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsCompact } from "../../hooks/useIsCompact";
+import { useLayoutSize } from "../../hooks/useLayoutSize";
 import { useFormatOptions } from "../../hooks/useSettings";
-
-// The panel's margins and the unit control.
-const RESERVED_WIDTH_PT = 200;
-const MAX_READOUT_WIDTH_PT = 260;
 
 /** The value at the current aim. While only lengths are known, it is the one being measured. */
 export function LiveReadout({ aimStore, unit }) {
@@ -28,7 +25,8 @@ export function ResultReadout({ values }) {
 
 function ValueReadout({ headline, values, tone }) {
   const formatOptions = useFormatOptions();
-  const availableWidth = Math.min(useWindowDimensions().width - RESERVED_WIDTH_PT, MAX_READOUT_WIDTH_PT);
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const availableWidth = layoutSize?.width ?? Infinity;
   const maxSize = useIsCompact() ? 32 : 42;
   const parts = formatValueParts(headline, formatOptions);
   const secondValue = values.find((value) => value !== headline && !value.color);
@@ -36,7 +34,7 @@ function ValueReadout({ headline, values, tone }) {
   return (
     <View>
       <View className="flex-row items-center gap-2" style={{ minHeight: maxSize * 1.2 }}>
-        <View className="flex-1 pl-1">
+        <View className="ml-1 flex-1" onLayout={handleLayout}>
           <Readout
             testID="readout"
             {...parts}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { CameraBusyScreen } from "../../components/CameraBusyScreen";
 import { CameraToolScreen } from "../../components/CameraToolScreen";
 import { UnsavedResultGuard } from "../../components/UnsavedResultGuard";
-import { canAddPoint, getStatus, isTraceStale } from "../../core/measure/measureState";
+import { canAddPoint, getStatus, hasUnsavedWork, isTraceStale } from "../../core/measure/measureState";
 import { MODES_BY_TOOL } from "../../core/measure/modesByTool";
 import { measureTrace } from "../../core/measure/trace";
 import { useServices } from "../../hooks/useServices";
@@ -27,7 +27,7 @@ export function MeasureScreen() {
   const { trace } = state;
   const status = getStatus(state);
   const measurement = useMemo(() => measureTrace(trace), [trace]);
-  const saveMeasurement = useSaveMeasurement(trace, poseRef, () => dispatch({ type: "markSaved", trace }));
+  const saveMeasurement = useSaveMeasurement(state, poseRef, () => dispatch({ type: "markSaved", trace }));
   useMeasureFeedback(state, dispatch);
 
   function handleRetry() {
@@ -72,7 +72,7 @@ export function MeasureScreen() {
           onClose={() => setEditedValue(null)}
         />
       )}
-      <UnsavedResultGuard hasUnsavedResult={status === "result"} />
+      <UnsavedResultGuard hasUnsavedResult={hasUnsavedWork(state)} />
     </CameraToolScreen>
   );
 }

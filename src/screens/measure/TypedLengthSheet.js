@@ -6,7 +6,7 @@ import { useFormatOptions } from "../../hooks/useSettings";
 export function TypedLengthSheet({ value, onSubmit, onClose }) {
   const formatOptions = useFormatOptions();
   const field = {
-    ...createLengthField(formatOptions.unitSystem, value.value),
+    ...createLengthField(formatOptions.unitSystem, value.measuredM),
     name: "lengthM",
     label: "Figure from your tape",
     placeholder: formatValue(value, formatOptions),
@@ -15,6 +15,7 @@ export function TypedLengthSheet({ value, onSubmit, onClose }) {
   return (
     <FormSheet
       title={value.label}
+      message={value.isScaleReference && "This scales the whole outline, and replaces any edge you typed before."}
       fields={[field]}
       submitLabel="Use this length"
       onSubmit={({ lengthM }) => onSubmit(lengthM)}

@@ -13,7 +13,7 @@ import { useResultCapture } from "./useResultCapture";
 const MAX_LEGEND_ROW_COUNT = 5;
 
 /** Returns the function that opens the Save sheet for a complete `trace`. */
-export function useSaveMeasurement(trace, poseRef, onSaved) {
+export function useSaveMeasurement({ trace, savedTrace }, poseRef, onSaved) {
   const openSaveSheet = useSaveRecord();
   const renderImage = useImageRenderer();
   const formatOptions = useFormatOptions();
@@ -32,7 +32,9 @@ export function useSaveMeasurement(trace, poseRef, onSaved) {
     return renderImage({ width: 2 * pose.principalPoint.x, photo }).catch(() => null);
   }
 
-  return () => openSaveSheet({ ...createRecordFields(trace), createSnapshot, onSaved });
+  // Typing a length keeps the points array.
+  const isCorrection = trace.points === savedTrace?.points;
+  return () => openSaveSheet({ ...createRecordFields(trace), isCorrection, createSnapshot, onSaved });
 }
 
 function SnapshotOverlay({ scene, pose, values, legendTop }) {

@@ -12,17 +12,25 @@ import { useDetection } from "./useDetection";
 import { useMarks } from "./useMarks";
 import { useSaveCount } from "./useSaveCount";
 
+const DIALOG_CLOSE_DURATION_MS = 400;
+
 /** The marked photo. It lies between the header and the panel, so that neither hides an object. */
 export function CountView({ photoSource, canRetake }) {
   const { photo, isLoading, pickPhoto, discardPhoto } = photoSource;
   const detection = useDetection(photo.uri);
   const markEditor = useMarks(detection.objects, photo);
   const { saveCount, isSaved } = useSaveCount(photo, markEditor);
-  const [isConfirmingRetake, setIsConfirmingRetake] = useState(false);
+  const [pendingReplacement, setPendingReplacement] = useState(null);
 
-  function handleRetake() {
-    if (markEditor.hasEdits && !isSaved) setIsConfirmingRetake(true);
-    else discardPhoto();
+  function requestReplacement(title, replacePhoto) {
+    if (markEditor.hasEdits && !isSaved) setPendingReplacement({ title, replacePhoto });
+    else replacePhoto();
+  }
+
+  function handleDiscard() {
+    setPendingReplacement(null);
+    // iOS cannot present the photo picker while the dialog is still closing.
+    setTimeout(pendingReplacement.replacePhoto, DIALOG_CLOSE_DURATION_MS);
   }
 
   const background = <View className="flex-1" style={{ backgroundColor: COLORS.dark.separator }} />;
@@ -31,8 +39,8 @@ export function CountView({ photoSource, canRetake }) {
       detection={detection}
       markEditor={markEditor}
       isSaved={isSaved}
-      onRetake={canRetake ? handleRetake : undefined}
-      onPickPhoto={pickPhoto}
+      onRetake={canRetake ? () => requestReplacement("Take a new photo?", discardPhoto) : undefined}
+      onPickPhoto={() => requestReplacement("Choose another photo?", pickPhoto)}
       onSave={saveCount}
     />
   );
@@ -49,14 +57,14 @@ export function CountView({ photoSource, canRetake }) {
           <StatusChip isOverlay label="Preparing the photo" />
         </View>
       )}
-      {isConfirmingRetake && (
+      {pendingReplacement && (
         <ConfirmDialog
-          title="Take a new photo?"
+          title={pendingReplacement.title}
           message="This count and your corrections haven't been saved."
           confirmLabel="Discard"
           cancelLabel="Keep this photo"
-          onConfirm={discardPhoto}
-          onCancel={() => setIsConfirmingRetake(false)}
+          onConfirm={handleDiscard}
+          onCancel={() => setPendingReplacement(null)}
         />
       )}
       <UnsavedResultGuard hasUnsavedResult={markEditor.marks.length > 0 && !isSaved} />

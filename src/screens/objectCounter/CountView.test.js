@@ -156,6 +156,9 @@ test("a new photo starts without the corrections of the previous one", async () 
   await tapImage(EMPTY_POINT, FAKE_PHOTO_SIZE);
 
   await pressButton("Photos");
+  await pressButton("Discard");
+  await advanceTime(400);
+  await advanceTime(50);
 
   expectCount("12 objects");
 });

@@ -37,7 +37,7 @@ function PaletteCard({ title, records }) {
             key={record.id}
             leading={<RecordIcon record={record} />}
             label={record.name}
-            caption={`RGB ${formatRgb(record.swatch.rgb)}`}
+            caption={`${record.swatch.name} · RGB ${formatRgb(record.swatch.rgb)}`}
             value={record.swatch.hex}
           />
         ))}

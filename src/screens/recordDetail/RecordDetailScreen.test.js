@@ -21,10 +21,6 @@ async function shareImage() {
   await finishImageRendering();
 }
 
-beforeEach(() => {
-  jest.spyOn(Image, "getSize").mockImplementation((uri, onSuccess) => onSuccess(800, 600));
-});
-
 test("a new name appears in History", async () => {
   await openRecord(createRecord());
 

@@ -7,6 +7,7 @@ import { ListGroup, ListRow } from "../../components/List";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Section } from "../../components/Section";
 import { Text } from "../../components/Text";
+import { UnreadableDataNotice } from "../../components/UnreadableDataNotice";
 import { formatCount } from "../../core/format/formatNumber";
 import { useBackup } from "./useBackup";
 
@@ -17,6 +18,7 @@ export function DataSection() {
 
   return (
     <Section title="Your data">
+      <UnreadableDataNotice consequence="A backup holds everything else." />
       <ListGroup>
         {progress && (
           <View className="min-h-[105px] justify-center gap-3 px-4">
@@ -58,6 +60,6 @@ function describeBackup({ createdAt, recordIds, projects }) {
   const contents = `${formatCount(recordIds.length, "record")} and ${formatCount(projects.length, "project")}`;
   return (
     `${contents} from ${format(createdAt, "MMM d, yyyy")}. Records that you have changed since then are kept. ` +
-    "Its settings replace yours, except this phone's sensor calibration."
+    "Its settings, favorites and material rates replace yours."
   );
 }

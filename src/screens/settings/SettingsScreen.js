@@ -7,6 +7,7 @@ import { SwitchRow } from "../../components/SwitchRow";
 import { Text } from "../../components/Text";
 import { UnitSystemControl } from "../../components/UnitSystemControl";
 import { formatValue } from "../../core/format/formatValue";
+import { useIsCompact } from "../../hooks/useIsCompact";
 import { useSettings, useUpdateSettings } from "../../hooks/useSettings";
 import { DataSection } from "./DataSection";
 
@@ -24,18 +25,19 @@ const EXAMPLE_VALUES = [
 export function SettingsScreen() {
   const settings = useSettings((value) => value);
   const updateSettings = useUpdateSettings();
+  const controlClassName = useIsCompact() ? "w-full" : "min-w-48";
 
   return (
     <Screen title="Settings">
       <Section title="Units">
         <ListGroup>
           <ListRow label="Unit system">
-            <UnitSystemControl className="min-w-48" />
+            <UnitSystemControl className={controlClassName} />
           </ListRow>
           <ListRow label="Decimal places">
             <SegmentedControl
               label="Decimal places"
-              className="min-w-48"
+              className={controlClassName}
               options={DECIMALS_OPTIONS}
               value={settings.decimals}
               onChange={(decimals) => updateSettings({ decimals })}
@@ -44,7 +46,7 @@ export function SettingsScreen() {
           <ListRow label="Inches">
             <SegmentedControl
               label="Inch fractions"
-              className="min-w-48"
+              className={controlClassName}
               options={INCH_OPTIONS}
               value={settings.inchDenominator}
               onChange={(inchDenominator) => updateSettings({ inchDenominator })}

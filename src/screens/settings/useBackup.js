@@ -65,7 +65,8 @@ export function useBackup() {
       onProgress: trackProgress("Restoring"),
     });
     setProgress(null);
-    const message = restoredCount > 0 ? `${formatCount(restoredCount, "record")} restored` : "Already up to date";
+    const message =
+      restoredCount > 0 ? `${formatCount(restoredCount, "record")} restored` : "Settings restored. No new records";
     showToast({ message, tone: "success" });
   }
 

@@ -5,11 +5,13 @@ import { createLoopEdges } from "../shape.js";
 
 // The largest RMS distance from the fitted circle, as a fraction of its radius, for points that lie on it.
 const MAX_RELATIVE_FIT_ERROR = 0.04;
+// Every triangle and rectangle fits a circle exactly.
+const MIN_FIT_POINT_COUNT = 5;
 
 function measureTracedEdge(trace) {
   const { points, lengthValues, perimeterM, areaM2, shape } = measureOutline(trace, { isRectangleAllowed: false });
   const circumference = { label: "Circumference", value: perimeterM, unit: "m" };
-  const circle = areaM2 === null ? null : fitCircle(trace.points);
+  const circle = areaM2 === null || points.length < MIN_FIT_POINT_COUNT ? null : fitCircle(trace.points);
   if (!circle || circle.rmsErrorM > circle.radiusM * MAX_RELATIVE_FIT_ERROR) {
     return { values: [circumference, ...lengthValues], shape, points };
   }
