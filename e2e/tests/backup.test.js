@@ -5,7 +5,9 @@ import { pickBackupFile, saveBackupFile } from "../support/backupActions.js";
 
 async function readStoredEntries(page) {
   const entries = await page.evaluate(() => Object.entries(localStorage));
-  return new Map(entries.filter(([key]) => key.includes(":")).map(([key, text]) => [key, JSON.parse(text)]));
+  return new Map(
+    entries.filter(([key]) => /^(record|samples|project):/.test(key)).map(([key, text]) => [key, JSON.parse(text)]),
+  );
 }
 
 testApp("a backup restores every record, session and project into a cleared app", "records=sample", async (page) => {

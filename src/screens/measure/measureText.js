@@ -16,7 +16,7 @@ export const NOTICE_MESSAGES = {
 /** By the reason of a TrackingEvent. */
 export const TRACKING_MESSAGES = {
   initializing: { status: "Move slowly", hint: "Sweep the phone over the surface to start" },
-  relocalizing: { status: "Tracking interrupted", hint: "Point the phone where you were measuring" },
+  relocalizing: { status: "Tracking interrupted", hint: "Aim where you were measuring" },
   excessiveMotion: { status: "Move slowly", hint: "You're moving too fast to measure" },
   insufficientFeatures: { status: "Move slowly", hint: "Aim at a surface with more detail or light" },
   insufficientLight: { status: "Too dark", hint: "Turn on a light to keep measuring" },
