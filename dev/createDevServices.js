@@ -11,16 +11,18 @@ import { browserSharing } from "./browser/browserSharing";
 import { browserViewCapture } from "./browser/browserViewCapture";
 import { createBrowserFiles } from "./browser/createBrowserFiles";
 import { createBrowserPermissions } from "./browser/createBrowserPermissions";
+import { createScenarioStorage } from "./browser/createScenarioStorage";
 import { createSimulatedCamera } from "./camera/createSimulatedCamera";
 import { createSimulatedRoomScanner } from "./roomScanner/createSimulatedRoomScanner";
 import { seedPressureHistory } from "./sampleData/seedPressureHistory";
 import { seedSampleRecords } from "./sampleData/seedSampleRecords";
 import { createSimulatedSensorSource } from "./sensors/createSimulatedSensorSource";
 
-const fullStorage = {
-  ...storage,
-  writeItem: () => Promise.reject(new Error("database or disk is full (code 13 SQLITE_FULL)")),
-};
+function createScenarioDetector(scenario) {
+  const detector = createContourDetector();
+  if (scenario.detector !== "failed") return detector;
+  return { ...detector, detect: () => Promise.reject(new Error("Simulated image decoding error")) };
+}
 
 /** Returns stand-ins for the hardware and system services, configured by the URL query in `scenario`. */
 export async function createDevServices(scenario) {
@@ -37,7 +39,7 @@ export async function createDevServices(scenario) {
     backupFiles: browserBackupFiles,
     camera: createSimulatedCamera(scenario),
     clipboard,
-    contourDetector: createContourDetector(),
+    contourDetector: createScenarioDetector(scenario),
     createId: randomUUID,
     device: {
       hasCamera: async () => scenario.camera !== "missing",
@@ -56,7 +58,7 @@ export async function createDevServices(scenario) {
     roomScanner: createSimulatedRoomScanner(scenario),
     sensors: createSimulatedSensorSource(scenario),
     sharing: browserSharing,
-    storage: isDiskFull ? fullStorage : storage,
+    storage: createScenarioStorage(scenario),
     viewCapture: browserViewCapture,
   };
 }

@@ -19,14 +19,14 @@ const { values: options, positionals: selectedNames } = parseArgs({
   },
 });
 
-/** Runs the scenes that `scenes/<name>.js` exports, each {query, run(page, capture)}, on a fresh install. */
+/** Runs the scenes that `scenes/<name>.js` exports, each {query, expectedError, run(page, capture)}. */
 async function captureScenes(browser, { name, url, theme, device }) {
   const { SCENES } = await import(`./scenes/${name}.js`);
   const outputDirectory = path.join("screenshots", `${device}-${theme}`);
   mkdirSync(outputDirectory, { recursive: true });
   const imagePaths = [];
 
-  for (const { query, run } of SCENES) {
+  for (const { query, expectedError, run } of SCENES) {
     const { page, problems } = await openApp(browser, { url, query, theme, device, pixelRatio: Number(options.scale) });
     async function capture(stateName) {
       const imagePath = path.join(outputDirectory, `${name}-${stateName}.png`);
@@ -40,8 +40,9 @@ async function captureScenes(browser, { name, url, theme, device }) {
       problems.push(error.message);
       await capture(`failure-${imagePaths.length}`);
     }
-    problems.forEach((problem) => console.error(`${name} (${device}, ${theme}): ${problem}`));
-    if (problems.length > 0) process.exitCode = 1;
+    const unexpectedProblems = problems.filter((problem) => !expectedError || !problem.includes(expectedError));
+    unexpectedProblems.forEach((problem) => console.error(`${name} (${device}, ${theme}): ${problem}`));
+    if (unexpectedProblems.length > 0) process.exitCode = 1;
     await page.close();
   }
 

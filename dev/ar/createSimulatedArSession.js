@@ -28,7 +28,10 @@ export function createSimulatedArSession(scenario) {
 
   return {
     ...session,
-    isSupported: async () => scenario.tracking !== "unsupported",
+    async isSupported() {
+      if (scenario.tracking === "unknown") throw new Error("UNKNOWN");
+      return scenario.tracking !== "unsupported";
+    },
     async start() {
       session.start();
       initializationTimer = setTimeout(finishInitialization, INITIALIZATION_DURATION_MS);
@@ -38,6 +41,9 @@ export function createSimulatedArSession(scenario) {
       session.stop();
     },
     captureSnapshot: async () => canvasRef.current?.toDataURL("image/jpeg", 0.9) ?? null,
-    View: () => <SimulatedRoomView canvasRef={canvasRef} onPose={handlePose} />,
+    View() {
+      if (scenario.tracking === "crash") throw new Error("Simulated render error");
+      return <SimulatedRoomView canvasRef={canvasRef} onPose={handlePose} />;
+    },
   };
 }
